@@ -1,0 +1,3 @@
+export * from './ticketStatus';
+
+export const REPAIR_OPERATIONS = {};
