@@ -1,0 +1,47 @@
+import { codeRequestSchema, getContactAddress, verifyRequestSchema } from '@lintel/domain';
+import type { FastifyRequest } from 'fastify';
+
+import { SECONDS_PER_HOUR } from '../clock';
+import type { Dependencies } from '../dependencies';
+import type { App } from '../http/App';
+import { consumeRateLimit } from '../http/rateLimit';
+import { DEFAULT_LANGUAGE, listMemberships, upsertUser } from './accounts';
+import { createSession, deleteSession } from './sessions';
+import { consumeVerificationCode, sendVerificationCode } from './verificationCodes';
+
+export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
+  const { database, clock } = dependencies;
+
+  async function limitRequestsPerIp({ ip }: FastifyRequest): Promise<void> {
+    const maxRequestCount = dependencies.signInRequestsPerIpPerHour;
+    const limit = { name: 'sign-in requests per IP', subject: ip, maxRequestCount, windowSeconds: SECONDS_PER_HOUR };
+    await consumeRateLimit(database, limit, clock.getNow());
+  }
+
+  app.post(
+    '/auth/code',
+    { onRequest: limitRequestsPerIp, schema: { body: codeRequestSchema } },
+    async ({ body, log }, reply) => {
+      await sendVerificationCode(dependencies, getContactAddress(body), body.language ?? DEFAULT_LANGUAGE, log);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    { onRequest: limitRequestsPerIp, schema: { body: verifyRequestSchema } },
+    async ({ body }) => {
+      const address = getContactAddress(body);
+      await consumeVerificationCode(dependencies, address, body.verificationCode);
+      const user = await upsertUser(dependencies, address, body.language);
+      const memberships = await listMemberships(database, user.id);
+      const lastMembership = memberships.find(({ memberId }) => memberId === user.lastMemberId);
+      return createSession(dependencies, user, lastMembership ?? memberships[0] ?? null);
+    },
+  );
+
+  app.post('/auth/sign-out', { onRequest: app.requireSession }, async ({ session }, reply) => {
+    await deleteSession(database, session);
+    return reply.status(204).send();
+  });
+}
