@@ -1,0 +1,1 @@
+export { EditCommunityScreen as default } from '@/features/communities/EditCommunityScreen';

@@ -1,0 +1,1 @@
+export { MoveOutScreen as default } from '@/features/tenancies/MoveOutScreen';

@@ -1,0 +1,1 @@
+export { RevocationsScreen as default } from '@/features/credentials/RevocationsScreen';

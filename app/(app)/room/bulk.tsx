@@ -1,0 +1,1 @@
+export { BulkRoomsScreen as default } from '@/features/rooms/BulkRoomsScreen';

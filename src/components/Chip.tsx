@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { createStylesHook, radius, sizes, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** Set on a chip that opens a sheet, which makes it a button instead of a choice. */
+  trailingIcon?: IconName;
+}
+
+export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  const accessibility = trailingIcon
+    ? ({ role: 'button' } as const)
+    : ({ role: 'radio', 'aria-checked': isSelected } as const);
+  return (
+    <Pressable {...accessibility} aria-label={label} onPress={onPress} style={styles.touchTarget}>
+      {({ pressed }) => (
+        <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
+          <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+          {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** A line of chips that scrolls to the edges of a parent with the standard gutter. */
+export function ChipScroller({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap onto further lines, for a choice in a form. */
+export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={useStyles().group}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    maxWidth: 240,
+    paddingHorizontal: 14,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  pressed: { opacity: 0.7 },
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  scrollerContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

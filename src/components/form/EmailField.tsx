@@ -1,0 +1,9 @@
+import type { FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export function EmailField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
+  return (
+    <TextField icon="mail-outline" keyboardType="email-address" autoCapitalize="none" autoCorrect={false} {...props} />
+  );
+}

@@ -1,0 +1,50 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
+
+import { fontAssets } from '@/theme/fontAssets';
+import { createPaperTheme } from '@/theme/paperTheme';
+import { darkTheme, lightTheme, type Theme, ThemeContext } from '@/theme/themes';
+
+import type { IconName } from '../Icon';
+import { usePreferences } from './PreferencesProvider';
+
+const PAPER_SETTINGS: ProviderProps['settings'] = {
+  icon: ({ name, color, size }) => <Ionicons name={name as IconName} color={color} size={size} />,
+};
+
+function createNavigationTheme({ isDark, colors }: Theme) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { appearance } = usePreferences();
+  const systemAppearance = useColorScheme();
+  const theme = (appearance === 'system' ? systemAppearance : appearance) === 'dark' ? darkTheme : lightTheme;
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  // After a font error the app still works, in the system font.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <ThemeContext value={theme}>
+      <NavigationThemeProvider value={createNavigationTheme(theme)}>
+        <PaperProvider theme={createPaperTheme(theme)} settings={PAPER_SETTINGS}>
+          {/* Every screen has a blue header, in both themes. */}
+          <StatusBar style="light" />
+          {children}
+        </PaperProvider>
+      </NavigationThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { QueuedBadge } from '@/components/QueuedBadge';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { usePermission } from '@/hooks/usePermission';
+import type { CachedRecord } from '@/services/sync/chunks';
+import { spacing } from '@/theme';
+
+import { CommunityMenu } from './CommunityMenu';
+import { OccupancyBar } from './OccupancyBar';
+import { formatOccupancy, useRoomCounts } from './useRoomCounts';
+
+export function CommunityCard({ community }: { community: CachedRecord<'communities'> }) {
+  const { t } = useTranslation();
+  const counts = useRoomCounts(community.id);
+  const hasMenu = usePermission('manageProperties');
+  return (
+    <View>
+      <Card onPress={() => router.push(`/community/${community.id}`)}>
+        <Row gap="md" style={hasMenu && styles.besideMenu}>
+          <IconTile icon="business" />
+          <Column isFlexible>
+            <Text variant="heading" numberOfLines={2}>
+              {community.name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {community.city} · {t('communities.roomCount', { count: counts.total })}
+            </Text>
+          </Column>
+          {community.isQueued ? <QueuedBadge /> : <Text variant="title">{formatOccupancy(counts)}</Text>}
+        </Row>
+        <OccupancyBar counts={counts} />
+        <Text variant="caption" color="muted">
+          {counts.total > 0 ? t('communities.statusCounts', counts) : t('communities.noRoomsYet')}
+        </Text>
+      </Card>
+      {/* A sibling of the card, because a screen reader cannot reach a button inside a button. */}
+      <View style={styles.menu}>
+        <CommunityMenu key={community.id} community={community} variant="plain" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  besideMenu: { paddingRight: spacing.xxl },
+  menu: { position: 'absolute', top: 14, right: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { QueuedBadge } from '@/components/QueuedBadge';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { CachedRecord } from '@/services/sync/chunks';
+
+import { OccupancyBar } from './OccupancyBar';
+import { formatOccupancy, useRoomCounts } from './useRoomCounts';
+
+export function CommunitySummary({ community }: { community: CachedRecord<'communities'> }) {
+  const { t } = useTranslation();
+  const counts = useRoomCounts(community.id);
+  return (
+    <Card>
+      <Row gap="md">
+        <Text variant="number">{formatOccupancy(counts)}</Text>
+        <Column isFlexible>
+          <Text variant="small" color="muted">
+            {t('communities.occupiedOfTotal', counts)}
+          </Text>
+        </Column>
+        {community.isQueued && <QueuedBadge />}
+      </Row>
+      <OccupancyBar counts={counts} />
+      {community.address !== '' && (
+        <Text variant="caption" color="muted" selectable>
+          {community.address}
+        </Text>
+      )}
+    </Card>
+  );
+}

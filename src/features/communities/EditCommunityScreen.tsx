@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useChangedFields } from '@/components/form/useChangedFields';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { useRetainedRecord } from '@/hooks/useRecords';
+import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { closeScreen } from '@/services/navigation';
+
+import { CommunityForm } from './CommunityForm';
+
+export function EditCommunityScreen() {
+  const { t } = useTranslation();
+  const { communityId } = useLocalSearchParams<{ communityId: string }>();
+  const community = useRetainedRecord('communities', communityId);
+  const pickChangedFields = useChangedFields(community);
+  const rejectedItem = useRejectedItem('updateCommunity');
+  const submitEdit = useSubmitEdit();
+  if (!community) return <MissingRecordScreen title={t('communities.edit')} />;
+
+  return (
+    <CommunityForm
+      title={t('communities.edit')}
+      initialFields={{ ...community, ...rejectedItem?.payload }}
+      onSubmit={async (fields) => {
+        const changedFields = pickChangedFields(fields);
+        if (changedFields) {
+          await submitEdit({ op: 'updateCommunity', payload: { communityId, ...changedFields } }, rejectedItem?.id);
+        }
+        closeScreen();
+      }}
+    />
+  );
+}

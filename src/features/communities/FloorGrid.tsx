@@ -1,0 +1,93 @@
+import { compareNaturally } from '@lintel/domain';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HeaderExtension } from '@/components/layout/ScreenHeader';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { CachedRecord } from '@/services/sync/chunks';
+import { createStylesHook, radius, spacing } from '@/theme';
+
+import { RoomTile } from './RoomTile';
+
+interface GridRow {
+  floor: number;
+  isFirstOfFloor: boolean;
+  rooms: CachedRecord<'rooms'>[];
+}
+
+/** Top floor first, as in the building. A floor with many rooms takes several rows. */
+function buildGridRows(rooms: CachedRecord<'rooms'>[], columnCount: number): GridRow[] {
+  const sortedRooms = [...rooms].sort(
+    (first, second) => second.floor - first.floor || compareNaturally(first.number, second.number),
+  );
+  const rows: GridRow[] = [];
+  for (const room of sortedRooms) {
+    const lastRow = rows.at(-1);
+    if (lastRow?.floor === room.floor && lastRow.rooms.length < columnCount) lastRow.rooms.push(room);
+    else rows.push({ floor: room.floor, isFirstOfFloor: lastRow?.floor !== room.floor, rooms: [room] });
+  }
+  return rows;
+}
+
+/** One building's rooms by floor. `children` scroll with the grid, above it. */
+export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[]; children: ReactNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const refreshControl = usePullToRefresh({ isOnHeader: true });
+  const columnCount = useIsNarrow() ? 3 : 4;
+  const rows = buildGridRows(rooms, columnCount);
+
+  function renderRow({ item: row, index }: { item: GridRow; index: number }) {
+    return (
+      <Row
+        align="stretch"
+        style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}
+      >
+        <Text variant="badge" color="muted" maxFontSizeMultiplier={1} style={styles.floor}>
+          {row.isFirstOfFloor && t('rooms.floorShort', { floor: row.floor })}
+        </Text>
+        {Array.from({ length: columnCount }, (_value, columnIndex) => (
+          <Column key={columnIndex} isFlexible>
+            {row.rooms[columnIndex] && <RoomTile room={row.rooms[columnIndex]} />}
+          </Column>
+        ))}
+      </Row>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <HeaderExtension />
+          {children}
+        </View>
+      }
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { paddingBottom: spacing.xxl + spacing.lg },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
+  row: {
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 3,
+    gap: 6,
+    backgroundColor: colors.card,
+  },
+  firstRow: { paddingTop: spacing.md, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { paddingBottom: spacing.md, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  floor: { minWidth: 28, alignSelf: 'center' },
+}));

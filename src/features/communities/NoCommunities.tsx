@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { usePermission } from '@/hooks/usePermission';
+
+export function NoCommunities() {
+  const { t } = useTranslation();
+  const canCreate = usePermission('manageProperties');
+  if (!canCreate) {
+    return (
+      <EmptyState icon="business" title={t('communities.unassigned')} message={t('communities.unassignedMessage')} />
+    );
+  }
+  return (
+    <EmptyState icon="business" title={t('communities.empty')} message={t('communities.emptyMessage')}>
+      <Button label={t('communities.createFirst')} icon="add" onPress={() => router.push('/community/new')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { CachedRecord } from '@/services/sync/chunks';
+import { radius, spacing, useTheme } from '@/theme';
+
+import { useRoomState } from '../rooms/useRoomState';
+
+export function RoomTile({ room }: { room: CachedRecord<'rooms'> }) {
+  const { t } = useTranslation();
+  const { status, label, tone, tenant } = useRoomState(room);
+  const fill = { backgroundColor: useTheme().tones[tone].fill };
+  const shortLabel = status === 'maintenance' ? t('rooms.maintenanceShort') : label;
+  return (
+    <Touchable
+      aria-label={[t('rooms.roomTitle', { number: room.number }), label, tenant?.name].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/room/${room.id}`)}
+      style={[styles.tile, fill]}
+    >
+      <Text variant="heading" color={tone} numberOfLines={2}>
+        {room.number}
+      </Text>
+      <Text variant="caption" color={tone} numberOfLines={1} style={styles.caption}>
+        {status === 'occupied' ? tenant?.name : shortLabel}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: spacing.sm, paddingRight: spacing.xs, borderRadius: radius.tile },
+  caption: { fontSize: 11 },
+});

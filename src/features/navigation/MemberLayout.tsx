@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+
+import { useAuth } from '@/components/providers/AuthProvider';
+import { MemberSessionProvider } from '@/components/providers/MemberSessionProvider';
+import { useAppSelector } from '@/redux/hooks';
+
+import { FirstSyncScreen } from '../sync/FirstSyncScreen';
+
+/** Screens inside the stack can rely on `selectProfile`. */
+function MemberStack() {
+  const hasProfile = useAppSelector((state) => state.replica.cache.profile !== null);
+  if (!hasProfile) return <FirstSyncScreen />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export function MemberLayout() {
+  const { session } = useAuth();
+  if (!session?.memberId) return null;
+  return (
+    <MemberSessionProvider key={session.token} memberId={session.memberId} token={session.token}>
+      <MemberStack />
+    </MemberSessionProvider>
+  );
+}

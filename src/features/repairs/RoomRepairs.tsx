@@ -1,0 +1,5 @@
+import type { Room } from '@lintel/domain';
+
+export function RoomRepairs(_props: { room: Room }) {
+  return null;
+}

@@ -1,0 +1,26 @@
+import { formatMoney } from '@lintel/domain';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { StatusBadge } from '@/components/StatusBadge';
+import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import type { CachedRecord } from '@/services/sync/chunks';
+
+import { useRoomState } from './useRoomState';
+
+export function RoomRow({ room, onPress }: { room: CachedRecord<'rooms'>; onPress: (roomId: string) => void }) {
+  const { t } = useTranslation();
+  const location = useRoomLocation(room.id);
+  const { label, tone, tenant } = useRoomState(room);
+  const rent = room.rentMonthly !== null && t('rooms.rentPerMonth', { rent: formatMoney(room.rentMonthly) });
+  return (
+    <ListRow
+      title={location ? formatRoomLabel(location) : room.number}
+      details={[[location?.community.name, tenant?.name ?? rent].filter(Boolean).join(' · ')]}
+      leading={<IconTile icon="bed" tone={tone} />}
+      trailing={<StatusBadge label={label} tone={tone} />}
+      onPress={() => onPress(room.id)}
+    />
+  );
+}

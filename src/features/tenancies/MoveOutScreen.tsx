@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { useRetainedRecord } from '@/hooks/useRecords';
+import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+
+import { MoveOutForm } from './MoveOutForm';
+
+export function MoveOutScreen() {
+  const { t } = useTranslation();
+  const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
+  const tenancy = useRetainedRecord('tenancies', tenancyId);
+  const rejectedItem = useRejectedItem('moveOutTenant');
+  const submitEdit = useSubmitEdit();
+  if (!tenancy) return <MissingRecordScreen title={t('moveOut.title')} />;
+
+  return (
+    <MoveOutForm
+      tenancy={tenancy}
+      initialFields={rejectedItem?.payload}
+      onSubmit={async (fields) => {
+        await submitEdit({ op: 'moveOutTenant', payload: { tenancyId, ...fields } }, rejectedItem?.id);
+        router.replace(`/receipt/${tenancyId}`);
+      }}
+    />
+  );
+}

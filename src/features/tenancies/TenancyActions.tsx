@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+
+/** The bottom bar buttons for an active tenancy. */
+export function TenancyActions({ tenancyId }: { tenancyId: string }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('moveOut.title')}
+      icon="log-out-outline"
+      variant="outline"
+      isFlexible
+      onPress={() => router.push({ pathname: '/move-out', params: { tenancyId } })}
+    />
+  );
+}

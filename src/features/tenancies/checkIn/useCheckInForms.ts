@@ -1,0 +1,58 @@
+import { formatAmount, formatPhone, getPresetEndDate, type OperationPayload, type Room } from '@lintel/domain';
+
+import { maskResidentId } from '@/components/form/masks';
+import { useZodForm } from '@/components/form/useZodForm';
+import { useDevice } from '@/hooks/useDevice';
+import { useAppSelector } from '@/redux/hooks';
+import { selectToday } from '@/redux/selectors';
+
+import { type LeaseFields, leaseFormSchema, type TenantFields, tenantFormSchema } from '../tenancyFormSchemas';
+import { useOccupantAccess } from './useOccupantAccess';
+
+export type CheckInPayload = OperationPayload<'checkInTenant'>;
+
+const DEFAULT_TERM_MONTHS = 12;
+
+/** The forms of the three steps. `rejectedPayload` restores the input and the ids of a rejected check-in. */
+export function useCheckInForms(room: Room, rejectedPayload: CheckInPayload | undefined) {
+  const today = useAppSelector(selectToday);
+  const { createId } = useDevice().cryptography;
+  const rejectedTenant = rejectedPayload?.tenant;
+  const roomRent = room.rentMonthly === null ? '' : formatAmount(room.rentMonthly);
+
+  const tenantForm = useZodForm(tenantFormSchema, {
+    name: rejectedTenant?.name ?? '',
+    phone: formatPhone(rejectedTenant?.phone ?? ''),
+    documentType: rejectedTenant?.documentType ?? 'resident_id',
+    idNumber:
+      rejectedTenant?.documentType === 'resident_id'
+        ? maskResidentId(rejectedTenant.idNumber)
+        : (rejectedTenant?.idNumber ?? ''),
+    occupants: String(rejectedPayload?.occupants ?? 1),
+  });
+  const leaseForm = useZodForm(leaseFormSchema, {
+    startDate: rejectedPayload?.startDate ?? today,
+    endDate: rejectedPayload?.endDate ?? getPresetEndDate(today, DEFAULT_TERM_MONTHS),
+    rent: rejectedPayload ? formatAmount(rejectedPayload.rent) : roomRent,
+    deposit: rejectedPayload ? formatAmount(rejectedPayload.deposit) : roomRent,
+    checkInMeterNote: rejectedPayload?.checkInMeterNote ?? '',
+  });
+  const access = useOccupantAccess(rejectedPayload);
+
+  /** Resolves to null when the access step is invalid. */
+  async function buildPayload(tenantFields: TenantFields, lease: LeaseFields): Promise<CheckInPayload | null> {
+    const credentials = await access.buildRequests(tenantFields);
+    if (!credentials) return null;
+    const { occupants, ...tenant } = tenantFields;
+    return {
+      tenancyId: rejectedPayload?.tenancyId ?? createId(),
+      roomId: room.id,
+      tenant: { tenantId: rejectedTenant?.tenantId ?? createId(), ...tenant },
+      occupants,
+      ...lease,
+      credentials,
+    };
+  }
+
+  return { tenantForm, leaseForm, access, buildPayload };
+}

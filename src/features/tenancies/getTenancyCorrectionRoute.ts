@@ -1,0 +1,14 @@
+import type { Href } from 'expo-router';
+
+import type { OutboxItem } from '@/services/sync/outboxItem';
+
+export function getTenancyCorrectionRoute({ id: rejectedItemId, op, payload }: OutboxItem): Href | null {
+  switch (op) {
+    case 'checkInTenant':
+      return { pathname: '/check-in', params: { rejectedItemId, roomId: payload.roomId } };
+    case 'moveOutTenant':
+      return { pathname: '/move-out', params: { rejectedItemId, tenancyId: payload.tenancyId } };
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,31 @@
+import { formatMoney, getDepositRefund, type Tenancy } from '@lintel/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTenant } from '@/hooks/useTenancy';
+
+/** The receipt's facts as rows for the screen, and the whole receipt as a message. */
+export function useReceiptText(tenancy: Tenancy) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateRange } = useFormatters();
+  const tenantName = useTenant(tenancy)?.name;
+  const location = useRoomLocation(tenancy.roomId);
+  const roomAddress = location && formatRoomAddress(location);
+  const detailRows = [
+    { label: t('checkIn.lease'), value: formatDateRange(tenancy) },
+    { label: t('moveOut.date'), value: tenancy.movedOutAt ? formatDate(tenancy.movedOutAt) : '' },
+    { label: t('checkIn.meterNote'), value: tenancy.checkInMeterNote ?? '' },
+    { label: t('moveOut.meterNote'), value: tenancy.meterNote ?? '' },
+    { label: t('moveOut.reason'), value: tenancy.deductionReason ?? '' },
+  ].filter(({ value }) => value !== '');
+  const messageLines = [
+    { label: t('checkIn.tenant'), value: tenantName },
+    { label: t('rooms.room'), value: roomAddress },
+    ...detailRows,
+    { label: t('checkIn.deposit'), value: formatMoney(tenancy.deposit) },
+    { label: t('moveOut.deduction'), value: formatMoney(tenancy.depositDeduction) },
+    { label: t('moveOut.refund'), value: formatMoney(getDepositRefund(tenancy)) },
+  ].map((row) => t('moveOut.receiptLine', row));
+  return { tenantName, roomAddress, detailRows, message: [t('moveOut.receipt'), ...messageLines].join('\n') };
+}

@@ -1,0 +1,48 @@
+import { defineStrings } from '../defineStrings';
+
+export const moveOut = defineStrings({
+  en: {
+    title: 'Move out',
+    confirm: 'Confirm move-out',
+    date: 'Move-out date',
+    deduction: 'Deduction',
+    reason: 'Reason for the deduction',
+    meterNote: 'Meter reading',
+    openingMeter: 'At check-in: {{note}}',
+    refund: 'To return',
+    accessToRemove: 'Access that will be removed',
+    receipt: 'Move-out receipt',
+    receiptLine: '{{label}}: {{value}}',
+    movedOut: '{{name}} has moved out',
+    outcome: {
+      notSaved: 'The tenancy and its door access go on.',
+      queued: 'The door still opens until this is sent.',
+      waiting: 'Waiting for the door to confirm that access is removed.',
+      oldKeys: 'Their keys or codes from before Lintel may still work.',
+      confirmed: 'No access of theirs opens the door.',
+    },
+    notMovedOut: 'This move-out was not saved',
+  },
+  zh: {
+    title: '办理退租',
+    confirm: '确认退租',
+    date: '退租日期',
+    deduction: '押金扣款',
+    reason: '扣款原因',
+    meterNote: '退租抄表',
+    openingMeter: '入住时：{{note}}',
+    refund: '应退押金',
+    accessToRemove: '将收回的门禁',
+    receipt: '退租结算单',
+    receiptLine: '{{label}}：{{value}}',
+    movedOut: '{{name}}已退租',
+    outcome: {
+      notSaved: '租约和门禁仍然有效。',
+      queued: '发送成功之前，门仍然可以打开。',
+      waiting: '正在等待门锁确认收回。',
+      oldKeys: '导入前发放的钥匙或密码可能仍然有效。',
+      confirmed: '其门禁均已无法开门。',
+    },
+    notMovedOut: '退租未能保存',
+  },
+});
