@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = directories.flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
+  return executablePath;
+}
+
+export const CHROMIUM_LAUNCH_OPTIONS = { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] };

@@ -1,0 +1,68 @@
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { DeviceContext } from '@/hooks/useDevice';
+import { NativeDatePicker } from '@/services/device/NativeDatePicker';
+import { storeSession } from '@/services/sessionStorage';
+
+import { createMemoryStorage } from '../createMemoryStorage';
+import { startNetworkProxy } from '../startNetworkProxy';
+import { startServerProcess } from '../startServerProcess';
+
+function createTestDevice(apiBaseUrl, reconnectListeners) {
+  const createAction = () => jest.fn(async () => undefined);
+  return {
+    ...createMemoryStorage(),
+    apiBaseUrl,
+    DatePicker: NativeDatePicker,
+    subscribeToReconnect(listener) {
+      reconnectListeners.add(listener);
+      return () => reconnectListeners.delete(listener);
+    },
+    copyText: createAction(),
+    shareText: createAction(),
+    shareFile: createAction(),
+    pickDocument: createAction(),
+    encodeJpeg: createAction(),
+    callPhone: createAction(),
+    openSettings: createAction(),
+  };
+}
+
+/** Gives a test file the real server, and each of its tests a new phone that runs the real app. */
+export function setUpPhone() {
+  const server = {};
+  const reconnectListeners = new Set();
+  const phone = {
+    /** Starts the app at `url`. With `client`, the phone is already signed in as that client's member. */
+    async startApp(client?, url = '/') {
+      if (client) await storeSession(phone.device.secureStorage, client.session);
+      const DeviceProvider = ({ children }) => <DeviceContext value={phone.device}>{children}</DeviceContext>;
+      renderRouter('./app', { initialUrl: url, wrapper: DeviceProvider });
+    },
+    /** Ends the app and starts it again, with only what it has stored. */
+    async restartApp(url = '/') {
+      await screen.unmountAsync();
+      await phone.startApp(undefined, url);
+    },
+    goOffline() {
+      phone.network.mode = 'offline';
+    },
+    goOnline() {
+      phone.network.mode = 'online';
+      reconnectListeners.forEach((listener) => listener());
+    },
+  };
+
+  beforeAll(async () => {
+    Object.assign(server, await startServerProcess());
+  });
+  beforeEach(async () => {
+    await server.setDoorResponseMode('confirm');
+    await server.setClockOffset(0);
+    phone.network = await startNetworkProxy(server.url);
+    phone.device = createTestDevice(phone.network.url, reconnectListeners);
+  });
+  afterEach(() => phone.network.stop());
+  afterAll(() => server.stop());
+  return { server, phone };
+}
