@@ -14,3 +14,7 @@ export const identityDocumentSchema = z
     path: ['idNumber'],
     ...reportCode('invalid_resident_id'),
   });
+
+export interface IdNumberResponse {
+  idNumber: string;
+}

@@ -14,10 +14,29 @@ export function getPresetEndDate(startDate: CalendarDate, monthCount: number): C
   return getDayOfMonth(anniversary) === getDayOfMonth(startDate) ? addDays(anniversary, -1) : anniversary;
 }
 
-export function findLeaseTermError({ startDate, endDate }: LeaseDates) {
-  if (endDate <= startDate) return 'end_not_after_start';
-  if (endDate > addMonths(startDate, LIMITS.leaseTermMonths)) return 'lease_too_long';
-  return null;
+/** The term that the last renewal added, or the only term of a lease that was never renewed. */
+export function getLatestTerm({ startDate, endDate, rent, previousTerms }: Tenancy): LeaseTerm {
+  const previousTerm = previousTerms.at(-1);
+  return { startDate: previousTerm ? getRenewalStartDate(previousTerm) : startDate, endDate, rent };
+}
+
+/** A renewal leaves no gap, even when the lease is overdue. */
+export function getRenewalStartDate({ endDate }: LeaseDates): CalendarDate {
+  return addDays(endDate, 1);
+}
+
+export function findTermLengthError({ startDate, endDate }: LeaseDates) {
+  return endDate > addMonths(startDate, LIMITS.leaseTermMonths) ? 'lease_too_long' : null;
+}
+
+export function findLeaseTermError(dates: LeaseDates) {
+  return dates.endDate <= dates.startDate ? 'end_not_after_start' : findTermLengthError(dates);
+}
+
+/** Checks the term that follows `previousTerm` and ends on `endDate`. */
+export function findRenewalError(previousTerm: LeaseDates, endDate: CalendarDate) {
+  if (endDate <= previousTerm.endDate) return 'renewal_not_later';
+  return findTermLengthError({ startDate: getRenewalStartDate(previousTerm), endDate });
 }
 
 /** A zod refinement that reports an invalid term on the `endDate` field. */

@@ -41,5 +41,6 @@ create table tenancies (
   foreign key (org_id, tenant_id) references tenants
 );
 create index on tenancies (org_id, version, id);
+create index on tenancies (room_id);
 create unique index on tenancies (room_id, org_id) where status = 'active';
 `;
