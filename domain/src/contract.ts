@@ -48,6 +48,7 @@ export interface Membership {
 export interface ReceivedInvitation {
   id: string;
   organisationName: string;
+  inviterName: string;
   role: Role;
 }
 
@@ -58,6 +59,7 @@ export interface Account {
   /** The membership that the token acts as. Null until the user creates or joins an organisation. */
   memberId: string | null;
   memberships: Membership[];
+  deactivatedMemberships: Membership[];
   invitations: ReceivedInvitation[];
 }
 
@@ -65,11 +67,18 @@ export interface SessionResponse extends Account {
   token: string;
 }
 
+export const accountUpdateSchema = z.object({ language: z.enum(LANGUAGES) });
+
+export const switchRequestSchema = z.object({ memberId: idSchema });
+
 export const organisationRequestSchema = z.object({
   name: nameSchema,
   timeZone: timeZoneSchema,
   displayName: nameSchema.optional(),
 });
+
+export const organisationUpdateSchema = organisationRequestSchema.pick({ name: true, timeZone: true }).partial();
+export type OrganisationUpdate = z.output<typeof organisationUpdateSchema>;
 
 export const outboxRequestSchema = z.object({
   id: idSchema,

@@ -1,1 +1,3 @@
-export {};
+export * from './activity';
+export * from './invitations';
+export * from './members';

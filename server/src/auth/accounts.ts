@@ -22,15 +22,36 @@ export function upsertUser({ database, clock }: Dependencies, address: string, l
     .executeTakeFirstOrThrow();
 }
 
-export function listMemberships(database: Database, userId: string): Promise<Membership[]> {
+export async function getUserLanguage(database: Database, userId: string): Promise<Language> {
+  const user = await database.selectFrom('users').select('language').where('id', '=', userId).executeTakeFirstOrThrow();
+  return user.language;
+}
+
+function selectMemberships(database: Database, userId: string) {
   return database
     .selectFrom('members')
     .innerJoin('organisations', 'organisations.id', 'members.orgId')
     .select(['members.id as memberId', 'orgId', 'organisations.name as organisationName', 'role'])
     .where('userId', '=', userId)
-    .where('active', '=', true)
-    .orderBy('organisations.createdAt')
-    .execute();
+    .orderBy('organisations.createdAt');
+}
+
+export function listMemberships(database: Database, userId: string): Promise<Membership[]> {
+  return selectMemberships(database, userId).where('active', '=', true).execute();
+}
+
+/**
+ * The membership that a sign-in opens: an active one before a deactivated one, and then the one
+ * used last. A token for a deactivated one reads nothing, but lets the app say why.
+ */
+export async function findDefaultMembership(
+  database: Database,
+  user: { id: string; lastMemberId: string | null },
+): Promise<Membership | null> {
+  const memberships = await selectMemberships(database, user.id).select('active').execute();
+  const activeMemberships = memberships.filter(({ active }) => active);
+  const candidates = activeMemberships.length > 0 ? activeMemberships : memberships;
+  return candidates.find(({ memberId }) => memberId === user.lastMemberId) ?? candidates[0] ?? null;
 }
 
 export async function getAccount(
@@ -41,11 +62,20 @@ export async function getAccount(
   const invitations = await database
     .selectFrom('invitations')
     .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
-    .select(['invitations.id', 'organisations.name as organisationName', 'role'])
+    .innerJoin('members', (join) =>
+      join.onRef('members.orgId', '=', 'invitations.orgId').onRef('members.id', '=', 'inviterId'),
+    )
+    .select([
+      'invitations.id',
+      'organisations.name as organisationName',
+      'members.displayName as inviterName',
+      'invitations.role',
+    ])
     .where('address', '=', user.address)
     .where('expiresAt', '>', clock.getNow())
     .orderBy('expiresAt')
     .execute();
   const memberships = await listMemberships(database, user.id);
-  return { userId: user.id, address: user.address, memberId, memberships, invitations };
+  const deactivatedMemberships = await selectMemberships(database, user.id).where('active', '=', false).execute();
+  return { userId: user.id, address: user.address, memberId, memberships, deactivatedMemberships, invitations };
 }

@@ -1,11 +1,18 @@
-import { codeRequestSchema, getContactAddress, verifyRequestSchema } from '@lintel/domain';
+import {
+  accountUpdateSchema,
+  codeRequestSchema,
+  DomainError,
+  getContactAddress,
+  switchRequestSchema,
+  verifyRequestSchema,
+} from '@lintel/domain';
 import type { FastifyRequest } from 'fastify';
 
 import { SECONDS_PER_HOUR } from '../clock';
 import type { Dependencies } from '../dependencies';
 import type { App } from '../http/App';
 import { consumeRateLimit } from '../http/rateLimit';
-import { DEFAULT_LANGUAGE, listMemberships, upsertUser } from './accounts';
+import { DEFAULT_LANGUAGE, findDefaultMembership, getAccount, listMemberships, upsertUser } from './accounts';
 import { createSession, deleteSession } from './sessions';
 import { consumeVerificationCode, sendVerificationCode } from './verificationCodes';
 
@@ -34,9 +41,18 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
       const address = getContactAddress(body);
       await consumeVerificationCode(dependencies, address, body.verificationCode);
       const user = await upsertUser(dependencies, address, body.language);
-      const memberships = await listMemberships(database, user.id);
-      const lastMembership = memberships.find(({ memberId }) => memberId === user.lastMemberId);
-      return createSession(dependencies, user, lastMembership ?? memberships[0] ?? null);
+      return createSession(dependencies, user, await findDefaultMembership(database, user));
+    },
+  );
+
+  app.post(
+    '/auth/switch',
+    { onRequest: app.requireSession, schema: { body: switchRequestSchema } },
+    async ({ session, body }) => {
+      const memberships = await listMemberships(database, session.user.id);
+      const membership = memberships.find(({ memberId }) => memberId === body.memberId);
+      if (!membership) throw new DomainError('not_found', `the account has no active membership ${body.memberId}`);
+      return createSession(dependencies, session.user, membership);
     },
   );
 
@@ -44,4 +60,18 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     await deleteSession(database, session);
     return reply.status(204).send();
   });
+
+  app.get('/account', { onRequest: app.requireSession }, ({ session }, reply) => {
+    reply.header('cache-control', 'no-store');
+    return getAccount(dependencies, session.user, session.member?.id ?? null);
+  });
+
+  app.patch(
+    '/account',
+    { onRequest: app.requireSession, schema: { body: accountUpdateSchema } },
+    async ({ session, body }, reply) => {
+      await database.updateTable('users').set(body).where('id', '=', session.user.id).execute();
+      return reply.status(204).send();
+    },
+  );
 }

@@ -58,6 +58,7 @@ interface RateLimitTable {
 interface InvitationTable {
   orgId: string;
   id: string;
+  inviterId: string;
   address: string;
   displayName: string;
   role: Role;

@@ -1,9 +1,11 @@
-import { organisationRequestSchema } from '@lintel/domain';
+import { organisationRequestSchema, organisationUpdateSchema } from '@lintel/domain';
 
+import { registerActivityRoutes } from '../activity/activityRoutes';
 import { createSession } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import type { App } from '../http/App';
 import { createOrganisation } from './createOrganisation';
+import { updateOrganisation } from './updateOrganisation';
 
 export function registerOrganisationRoutes(app: App, dependencies: Dependencies): void {
   app.post(
@@ -14,4 +16,15 @@ export function registerOrganisationRoutes(app: App, dependencies: Dependencies)
       return createSession(dependencies, session.user, { orgId: member.orgId, memberId: member.id });
     },
   );
+
+  app.patch(
+    '/organisation',
+    { onRequest: app.requireMember, schema: { body: organisationUpdateSchema } },
+    async ({ member, body }, reply) => {
+      await updateOrganisation(dependencies, member, body);
+      return reply.status(204).send();
+    },
+  );
+
+  registerActivityRoutes(app, dependencies);
 }

@@ -1,4 +1,4 @@
-import { createEmptyRecordSet, type Member, type SyncResponse } from '@lintel/domain';
+import { createEmptyRecordSet, type Member, redactMember, type SyncResponse } from '@lintel/domain';
 
 import type { Database } from '../database/connectDatabase';
 import { reloadActiveMember } from '../records/activeMember';
@@ -44,6 +44,7 @@ export function readSyncPage(
       const hasMore = page.cursor.syncedVersion < latestVersion;
       return {
         ...page,
+        records: { ...page.records, members: page.records.members.map((record) => redactMember(record, member)) },
         cursor: encodeCursor(page.cursor),
         hasMore,
         requiresFullSync: isFullSync && Boolean(cursorText),

@@ -54,13 +54,15 @@ create table rate_limits (
 create table invitations (
   org_id uuid not null references organisations,
   id uuid not null unique,
+  inviter_id uuid not null,
   address text not null,
   display_name text not null,
   role text not null check (role in ('manager', 'staff')),
   community_ids uuid[] not null,
   expires_at timestamptz not null,
   primary key (org_id, id),
-  unique (address, org_id)
+  unique (address, org_id),
+  foreign key (org_id, inviter_id) references members
 );
 
 create table audit_events (
@@ -76,4 +78,6 @@ create table audit_events (
   primary key (org_id, id),
   foreign key (org_id, member_id) references members
 );
+create index on audit_events (org_id, community_id, id);
+create index on audit_events (org_id, member_id, id);
 `;
