@@ -1,13 +1,18 @@
 import { DomainError } from '@lintel/domain';
+import { sql } from 'kysely';
 
-import { createSqlRecordReader } from '../records/createSqlRecordReader';
-import type { MemberChange } from './memberChange';
+import type { OrganisationChange } from '../records/changeOrganisation';
 
 export async function assertCommunitiesExist(
-  { transaction, actor }: MemberChange,
+  { transaction, orgId }: OrganisationChange,
   communityIds: string[],
 ): Promise<void> {
-  const communities = await createSqlRecordReader(transaction, actor).listRecords('communities', 'id', communityIds);
+  const communities = await transaction
+    .selectFrom('communities')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`id = any(${communityIds})`)
+    .execute();
   const existingIds = new Set(communities.map(({ id }) => id));
   const unknownId = communityIds.find((id) => !existingIds.has(id));
   if (unknownId) throw new DomainError('not_found', `communityIds contains the unknown id ${unknownId}`);
