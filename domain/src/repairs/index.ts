@@ -1,3 +1,21 @@
-export * from './ticketStatus';
+import { createRepairTicket } from './createRepairTicket';
+import { addRepairNote, updateRepairTicket } from './editOperations';
+import { markNotificationsRead } from './notifications';
+import { assignRepairTicket, startRepairTicket, transitionRepairTicket } from './statusOperations';
+import { addRepairPhotos } from './ticketPhotos';
 
-export const REPAIR_OPERATIONS = {};
+export { createTenantTicket, type TicketFields, ticketFieldsSchema } from './createRepairTicket';
+export { summarizeTicket } from './describeTicket';
+export { canWorkInCommunity, NOTIFICATIONS_PER_EDIT } from './notifications';
+export { canTransitionTicket, changeTicketStatus, hasWorkNote, isTicketOpen } from './ticketStatus';
+
+export const REPAIR_OPERATIONS = {
+  createRepairTicket,
+  assignRepairTicket,
+  startRepairTicket,
+  transitionRepairTicket,
+  updateRepairTicket,
+  addRepairNote,
+  addRepairPhotos,
+  markNotificationsRead,
+};
