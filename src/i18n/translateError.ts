@@ -1,4 +1,4 @@
-import { DomainError, formatMoney, LIMITS } from '@lintel/domain';
+import { DomainError, formatMoney, LIMITS, REPAIR_STATUSES } from '@lintel/domain';
 import type { TFunction } from 'i18next';
 
 import { ConnectionError } from '@/api/errors';
@@ -26,6 +26,10 @@ function translateRateLimit(t: TFunction, seconds: number): string {
 
 export function translateRejection(t: TFunction, { errorCode, details }: Rejection): string {
   if (typeof details.retryAfterSeconds === 'number') return translateRateLimit(t, details.retryAfterSeconds);
+  const repairStatus = REPAIR_STATUSES.find((status) => status === details.currentStatus);
+  if (errorCode === 'invalid_transition' && repairStatus) {
+    return t('errors.repairOvertaken', { status: t(`repairs.status.${repairStatus}`) });
+  }
   return t(`errors.${errorCode}`, { replace: { ...LIMIT_VALUES, ...details } });
 }
 

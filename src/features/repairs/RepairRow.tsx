@@ -1,0 +1,35 @@
+import { summarizeTicket } from '@lintel/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { StatusBadge } from '@/components/StatusBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import type { CachedRecord } from '@/services/sync/chunks';
+
+import { CATEGORY_APPEARANCES, needsUrgentWork } from './repairAppearance';
+import { RepairStatusBadge } from './RepairStatusBadge';
+
+/** A ticket among rows of other kinds, as on Home. */
+export function RepairRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const location = useRoomLocation(ticket.roomId);
+  return (
+    <ListRow
+      title={summarizeTicket(ticket)}
+      details={[[location && formatRoomLabel(location), formatAge(ticket.createdAt)].filter(Boolean).join(' · ')]}
+      leading={<IconTile {...CATEGORY_APPEARANCES[ticket.category]} />}
+      trailing={
+        needsUrgentWork(ticket) ? (
+          <StatusBadge label={t('repairs.priority.urgent')} tone="danger" />
+        ) : (
+          <RepairStatusBadge ticket={ticket} />
+        )
+      }
+      onPress={() => router.push(`/repair/${ticket.id}`)}
+    />
+  );
+}
