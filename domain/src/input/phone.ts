@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+// The default metadata checks only a number's length, and would accept a mobile number with digits missing.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 import { normalizeSymbols } from './normalizeSymbols';
 

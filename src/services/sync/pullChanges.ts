@@ -5,9 +5,10 @@ import { deleteStoredItems, persistCache, publishState } from './localState';
 import type { SyncContext } from './SyncContext';
 
 async function commitPull(context: SyncContext, cache: Cache, appliedItemIds: Set<string>): Promise<void> {
-  const { cache: previousCache, items } = context.store.getState().replica;
+  const { replica, syncStatus } = context.store.getState();
+  const { items } = replica;
   const appliedItems = items.filter((item) => appliedItemIds.has(item.id));
-  if (cache.cursor === previousCache.cursor && appliedItems.length === 0) return;
+  if (cache.cursor === replica.cache.cursor && appliedItems.length === 0 && !syncStatus.hasCacheWriteFailed) return;
 
   await publishState(context, { cache, items: items.filter((item) => !appliedItemIds.has(item.id)) });
   // The records are stored before their items are deleted, so a crash in between hides no edit.
