@@ -42,7 +42,7 @@ export function SyncScreen() {
           icon="trash"
           title={t('sync.discardTitle')}
           message={t('sync.discardMessage')}
-          confirmLabel={t('common.discard')}
+          confirmLabel={t('sync.discardConfirm')}
           onConfirm={() => discardRejectedItem(discardedItemId)}
           onClose={() => setDiscardedItemId(null)}
         />
