@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Building, Room } from '../entities';
+import type { Building, Room, Timestamp } from '../entities';
 import { DomainError } from '../errors';
 import { amountSchema, areaSchema, floorSchema, idSchema, roomNumberSchema } from '../input/fieldSchemas';
 import { reportCode } from '../input/validation';
@@ -24,6 +24,22 @@ function assertFloorInBuilding(floor: number, building: Building): void {
   }
 }
 
+export function assertRoomLimit(roomCount: number): void {
+  const limit = LIMITS.roomsPerOrganisation;
+  if (roomCount > limit) {
+    throw new DomainError('room_limit_exceeded', `an organisation holds at most ${limit} rooms`, { limit });
+  }
+}
+
+export function buildVacantRoom(
+  building: Building,
+  fields: Pick<Room, 'id' | 'number' | 'floor' | 'areaM2' | 'rentMonthly'>,
+  now: Timestamp,
+): Room {
+  const parentIds = { buildingId: building.id, communityId: building.communityId };
+  return { ...fields, ...parentIds, status: 'vacant', currentTenancyId: null, updatedAt: now, deletedAt: null };
+}
+
 export const createRooms = defineOperation({
   payloadSchema: z.object({
     buildingId: idSchema,
@@ -41,30 +57,16 @@ export const createRooms = defineOperation({
     return { ...(await loadBuildingWithRooms(reader, buildingId)), roomCount: await reader.countRooms() };
   },
   applyRules({ building, rooms: existingRooms, roomCount }, payload, context) {
+    const { areaM2 = null, rentMonthly = null } = payload;
     const usedKeys = new Set(existingRooms.map((room) => getRoomNumberKey(room.number)));
     const rooms: Room[] = [];
     for (const { roomId, number, floor } of payload.rooms) {
       assertFloorInBuilding(floor, building);
       if (usedKeys.has(getRoomNumberKey(number))) continue;
       usedKeys.add(getRoomNumberKey(number));
-      rooms.push({
-        id: roomId,
-        buildingId: building.id,
-        communityId: building.communityId,
-        number,
-        floor,
-        areaM2: payload.areaM2 ?? null,
-        rentMonthly: payload.rentMonthly ?? null,
-        status: 'vacant',
-        currentTenancyId: null,
-        updatedAt: context.now,
-        deletedAt: null,
-      });
+      rooms.push(buildVacantRoom(building, { id: roomId, number, floor, areaM2, rentMonthly }, context.now));
     }
-    const limit = LIMITS.roomsPerOrganisation;
-    if (roomCount + rooms.length > limit) {
-      throw new DomainError('room_limit_exceeded', `an organisation holds at most ${limit} rooms`, { limit });
-    }
+    assertRoomLimit(roomCount + rooms.length);
     return {
       subject: describeBuilding(building),
       created: { rooms },
