@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStylesHook, radius, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const color = isSelected ? 'onPrimary' : 'text';
   const accessibility = trailingIcon
     ? ({ role: 'button' } as const)
@@ -23,7 +25,9 @@ export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
   return (
     <Pressable {...accessibility} aria-label={label} onPress={onPress} style={styles.touchTarget}>
       {({ pressed }) => (
-        <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
+        <View
+          style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected, pressed && styles.pressed]}
+        >
           <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
             {label}
           </Text>
@@ -73,6 +77,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  narrow: { paddingHorizontal: 9 },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   pressed: { opacity: 0.7 },

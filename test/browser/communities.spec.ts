@@ -1,3 +1,4 @@
+import { createManager } from '../support/testClient';
 import { test } from './support/fixtures';
 
 test('communities, buildings and their forms', async ({ app, manager, t }) => {
@@ -19,4 +20,55 @@ test('communities, buildings and their forms', async ({ app, manager, t }) => {
   await app.pressButton(t('rooms.addRooms'));
   await app.enterText(t('rooms.roomsPerFloor'), '5');
   await app.checkScreen('rooms-bulk');
+});
+
+test('from an empty organisation to a first room, with long names', async ({ app, server, t }) => {
+  const longName = 'Qianjiang New Town International Riverside Residences, Phase Three 钱江新城国际滨江花园三期';
+  await app.open(await createManager(server.url));
+  await app.waitForText(t('communities.empty'));
+  await app.checkScreen('home-empty');
+  await app.pressControl('tab', t('common.tabs.communities'));
+  await app.checkScreen('communities-empty');
+  await app.pressButton(t('communities.createFirst'));
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('validation.required'));
+  await app.checkScreen('community-new-errors');
+  await app.enterText(t('communities.name'), longName);
+  await app.enterText(t('communities.city'), 'Hangzhou');
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('communities.noBuildings'));
+  await app.checkScreen('community-no-buildings');
+  await app.pressButton(t('communities.addBuilding'));
+  await app.enterText(t('communities.buildingName'), 'North Wing, behind the underground car park');
+  await app.enterText(t('communities.floors'), '120');
+  await app.checkScreen('building-new');
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('communities.noRoomsMessage'));
+  await app.checkScreen('community-no-rooms');
+  await app.pressButton(t('common.moreActions', { name: 'North Wing, behind the underground car park' }));
+  await app.checkScreen('building-menu');
+  await app.pressButton(t('rooms.addOne'));
+  await app.enterText(t('rooms.number'), '12001-PENTHOUSE');
+  await app.enterText(t('rooms.floor'), '120');
+  await app.enterText(t('rooms.area'), '1250.5');
+  await app.enterText(t('rooms.rent'), '9999999.99');
+  await app.checkScreen('room-new');
+  await app.pressButton(t('common.save'));
+  await app.pressRow('12001-PENTHOUSE');
+  await app.waitForText(t('rooms.readyToLet'));
+  await app.pressButton(t('common.moreActions', { name: t('rooms.roomTitle', { number: '12001-PENTHOUSE' }) }));
+  await app.checkScreen('room-menu');
+  await app.pressButton(t('rooms.setMaintenance'));
+  await app.waitForText(t('rooms.underMaintenance'));
+  await app.checkScreen('room-maintenance-long');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.back'));
+  await app.checkScreen('communities-long');
+  await app.pressButton(t('common.moreActions', { name: longName }));
+  await app.pressButton(t('communities.delete'));
+  await app.checkScreen('community-delete');
+  await app.pressButton(t('common.cancel'));
+  await app.enterText(t('communities.search'), 'Beijing');
+  await app.waitForText(t('common.noResults'));
+  await app.checkScreen('communities-no-results');
 });

@@ -38,7 +38,7 @@ export function ScreenHeader({ title, subtitle, onClose, trailing, accessory, is
           <IconButton icon="arrow-back" label={t('common.back')} variant="header" onPress={closeScreen} />
         )}
         <Column isFlexible>
-          <Text role="heading" variant="title" color="onHeader" numberOfLines={1}>
+          <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

@@ -18,7 +18,7 @@ export function CommunitySummary({ community }: { community: CachedRecord<'commu
         <Text variant="number">{formatOccupancy(counts)}</Text>
         <Column isFlexible>
           <Text variant="small" color="muted">
-            {t('communities.occupiedOfTotal', counts)}
+            {counts.total > 0 ? t('communities.occupiedOfTotal', counts) : t('communities.noRoomsYet')}
           </Text>
         </Column>
         {community.isQueued && <QueuedBadge />}
