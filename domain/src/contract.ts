@@ -5,6 +5,7 @@ import { LANGUAGES, type Member, type Organisation, type Role } from './entities
 import type { ErrorCode } from './errors';
 import { emailSchema, idSchema, nameSchema, phoneSchema, timestampSchema, timeZoneSchema } from './input/fieldSchemas';
 import { normalizeSymbols } from './input/normalizeSymbols';
+import { formatPhone } from './input/phone';
 import { OPERATION_NAMES } from './operations/operations';
 import type { RecordSet } from './records';
 
@@ -27,6 +28,14 @@ export function getContactAddress({ email, phone }: Contact): string {
 
 export function isEmailAddress(address: string): boolean {
   return address.includes('@');
+}
+
+export function toContact(address: string): Contact {
+  return isEmailAddress(address) ? { email: address } : { phone: address };
+}
+
+export function formatAddress(address: string): string {
+  return isEmailAddress(address) ? address : formatPhone(address);
 }
 
 const languageSchema = z.enum(LANGUAGES).optional();

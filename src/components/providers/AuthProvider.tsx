@@ -15,7 +15,7 @@ interface AuthContextValue {
   session: StoredSession | null;
   /** For calls outside a member session. It has the token, if there is one. */
   apiClient: ApiClient;
-  /** Adopts the token from a sign-in, a new organisation or a switch. */
+  /** Adopts the token from a sign-in, a new organisation or a switch, and ends the session that it replaces. */
   startSession: (response: SessionResponse) => Promise<void>;
   /** Returns to sign-in after the token has expired. The cache and the outbox wait for the same member. */
   discardToken: () => Promise<void>;
@@ -45,6 +45,7 @@ export function AuthProvider({ children }: { children: ReactNode }) {
     const storedSession = await storeSession(secureStorage, response);
     queryClient.removeQueries();
     setSession(storedSession);
+    if (session) void Promise.allSettled([deleteSession(apiClient)]);
   };
 
   const discardToken = async () => {

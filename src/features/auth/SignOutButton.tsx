@@ -33,7 +33,7 @@ export function SignOutButton() {
           icon="log-out"
           title={t('auth.signOutTitle')}
           message={queuedCount > 0 ? t('auth.signOutUnsent', { count: queuedCount }) : t('auth.signOutMessage')}
-          confirmLabel={t('auth.signOut')}
+          confirmLabel={t('auth.signOutConfirm')}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
         />

@@ -1,4 +1,4 @@
-import { formatPhone, isEmailAddress, LIMITS } from '@lintel/domain';
+import { formatAddress, LIMITS } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,9 +44,8 @@ export function VerifyScreen() {
     if (nextCode.length === CODE_LENGTH) verification.run(nextCode);
   }
 
-  const displayAddress = isEmailAddress(address) ? address : formatPhone(address);
   return (
-    <AuthScreen title={t('auth.enterCode')} message={t('auth.codeSentTo', { address: displayAddress })}>
+    <AuthScreen title={t('auth.enterCode')} message={t('auth.codeSentTo', { address: formatAddress(address) })}>
       <CodeInput value={code} hasError={verifyCode.error instanceof ApiError} onChange={changeCode} />
       <ErrorBanner error={verifyCode.error ?? resending.error} />
       <Button

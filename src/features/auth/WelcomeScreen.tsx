@@ -1,49 +1,56 @@
-import { nameSchema, optionalNameSchema } from '@lintel/domain';
+import { formatAddress } from '@lintel/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { TextField } from '@/components/form/TextField';
-import { useZodForm } from '@/components/form/useZodForm';
 import { useAuth } from '@/components/providers/AuthProvider';
-import { useCreateOrganisation } from '@/hooks/queries/useCreateOrganisation';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/queries/useAccount';
 import { useAction } from '@/hooks/useAction';
 
 import { AuthScreen } from './AuthScreen';
+import { InvitationCard } from './InvitationCard';
+import { MembershipList } from './MembershipList';
+import { NewOrganisationForm } from './NewOrganisationForm';
 
-const formSchema = z.object({ name: nameSchema, displayName: optionalNameSchema });
-
-/** For an account that belongs to no organisation yet. */
+/** For a token that acts for no organisation yet. */
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(formSchema, { name: '', displayName: '' });
-  const createOrganisation = useCreateOrganisation();
-  const submission = useAction(() => handleSubmit((values) => createOrganisation.mutateAsync(values))());
-  const signingOut = useAction(useAuth().signOut);
+  const { session, signOut } = useAuth();
+  const { data: account, isFetched } = useAccount();
+  const signingOut = useAction(signOut);
+  const [isCreating, setIsCreating] = useState(false);
+  const address = formatAddress(session?.address ?? '');
+  const canJoin = account !== undefined && account.invitations.length + account.memberships.length > 0;
 
   return (
-    <AuthScreen title={t('auth.welcome')} message={t('auth.welcomeMessage')}>
-      <TextField
-        control={control}
-        name="name"
-        label={t('auth.organisationName')}
-        placeholder={t('auth.organisationPlaceholder')}
-        autoComplete="organization"
-        autoCapitalize="words"
-      />
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('auth.yourName')}
-        placeholder={t('common.optional')}
-        autoComplete="name"
-        autoCapitalize="words"
-        isLast
-        onSubmitEditing={submission.run}
-      />
-      <ErrorBanner error={submission.error ?? signingOut.error} />
-      <Button label={t('auth.createOrganisation')} isLoading={submission.isPending} onPress={submission.run} />
+    <AuthScreen
+      title={canJoin ? t('auth.joinTeam') : t('auth.welcome')}
+      message={canJoin ? t('auth.signedInAs', { address }) : t('auth.welcomeMessage')}
+    >
+      {!isFetched && <Skeleton rowCount={2} />}
+      {account?.invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      {account && account.memberships.length > 0 && <MembershipList account={account} />}
+      {canJoin && !isCreating ? (
+        <Button
+          label={t('auth.createOwnOrganisation')}
+          variant="outline"
+          isCompact
+          onPress={() => setIsCreating(true)}
+        />
+      ) : (
+        isFetched && <NewOrganisationForm />
+      )}
+      {!canJoin && (
+        <Text variant="caption" color="muted" align="center">
+          {t('auth.awaitingInvitation', { address })}
+        </Text>
+      )}
+      <ErrorBanner error={signingOut.error} />
       <Button label={t('auth.signOut')} variant="text" isCompact onPress={signingOut.run} />
     </AuthScreen>
   );

@@ -1,13 +1,9 @@
-import { type Contact, isEmailAddress } from '@lintel/domain';
+import { toContact } from '@lintel/domain';
 import { useMutation } from '@tanstack/react-query';
 
 import { requestVerificationCode, verifyCode } from '@/api/services/auth';
 import { useAuth } from '@/components/providers/AuthProvider';
 import { usePreferences } from '@/components/providers/PreferencesProvider';
-
-function toContact(address: string): Contact {
-  return isEmailAddress(address) ? { email: address } : { phone: address };
-}
 
 export function useRequestCode() {
   const { apiClient } = useAuth();

@@ -1,0 +1,50 @@
+import type { Account } from '@lintel/domain';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { RowCard } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { StatusBadge } from '@/components/StatusBadge';
+import { useSwitchMembership } from '@/hooks/queries/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useTheme } from '@/theme';
+
+/** The account's organisations. Pressing one switches to it. */
+export function MembershipList({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const switchMembership = useSwitchMembership();
+  const switching = useAction(switchMembership.mutateAsync);
+  const pendingMemberId = switching.isPending ? switchMembership.variables : null;
+  const spinner = <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
+  return (
+    <>
+      <RowCard>
+        {account.memberships.map(({ memberId, organisationName, role }) => {
+          const content = {
+            title: organisationName,
+            details: [t(`staff.roles.${role}`)],
+            leading: <IconTile icon="briefcase" />,
+          };
+          return memberId === account.memberId ? (
+            <ListRow
+              key={memberId}
+              {...content}
+              trailing={<StatusBadge label={t('auth.currentOrganisation')} tone="success" />}
+            />
+          ) : (
+            <ListRow
+              key={memberId}
+              {...content}
+              trailing={memberId === pendingMemberId ? spinner : undefined}
+              onPress={() => switching.run(memberId)}
+            />
+          );
+        })}
+      </RowCard>
+      <ErrorBanner error={switching.error} />
+    </>
+  );
+}

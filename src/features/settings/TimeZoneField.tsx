@@ -1,0 +1,60 @@
+import { getTimeOfDay, type Organisation } from '@lintel/domain';
+import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field, useFieldStyles } from '@/components/form/Field';
+import { Icon } from '@/components/Icon';
+import { OptionSheet } from '@/components/OptionSheet';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useTable } from '@/hooks/useRecords';
+import { useAppSelector } from '@/redux/hooks';
+import { selectNow, selectTimeZone } from '@/redux/selectors';
+
+/** The `timeZone` field of the surrounding `FormScreen`. */
+export function TimeZoneField() {
+  const { t } = useTranslation();
+  const fieldStyles = useFieldStyles();
+  const { value, onChange } = useController<Pick<Organisation, 'timeZone'>>({ name: 'timeZone' }).field;
+  const savedZone = useAppSelector(selectTimeZone);
+  const now = useAppSelector(selectNow);
+  const isLocked = useTable('credentials').length > 0;
+  const [isOpen, setIsOpen] = useState(false);
+
+  // Hermes has no Intl.supportedValuesOf, so the choice is the saved zone, the phone's and the translated ones.
+  const cityNames: Record<string, string> = t('settings.timeZones', { returnObjects: true });
+  const zones = [...new Set([savedZone, getCalendars()[0].timeZone ?? savedZone, ...Object.keys(cityNames)])];
+  const getZoneName = (zone: string) => cityNames[zone] ?? zone.replaceAll('_', ' ');
+
+  return (
+    <Field label={t('settings.timeZone')} hint={isLocked ? t('errors.time_zone_locked') : t('settings.timeZoneHint')}>
+      <Touchable
+        aria-label={`${t('settings.timeZone')}, ${getZoneName(value)}`}
+        disabled={isLocked}
+        onPress={() => setIsOpen(true)}
+        style={fieldStyles.box}
+      >
+        <Icon name="globe-outline" color="muted" />
+        <Column isFlexible>
+          <Text color={isLocked ? 'muted' : 'text'}>{getZoneName(value)}</Text>
+        </Column>
+        <Icon name={isLocked ? 'lock-closed' : 'chevron-down'} size={18} color="muted" />
+      </Touchable>
+      {isOpen && (
+        <OptionSheet
+          title={t('settings.timeZone')}
+          options={zones.map((zone) => ({
+            value: zone,
+            label: t('settings.timeZoneOption', { name: getZoneName(zone), time: getTimeOfDay(now, zone) }),
+          }))}
+          selectedValue={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

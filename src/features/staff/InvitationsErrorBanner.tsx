@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { useSentInvitations } from '@/hooks/queries/useInvitations';
+import { translateError } from '@/i18n/translateError';
+
+/** Members come from the cache, so a staff list can be on screen without its invitations. */
+export function InvitationsErrorBanner() {
+  const { t } = useTranslation();
+  const { error, refetch } = useSentInvitations();
+  if (!error) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline"
+      title={t('staff.invitationsFailed')}
+      message={translateError(t, error)}
+      onPress={() => void refetch()}
+    />
+  );
+}
