@@ -1,18 +1,28 @@
 import { hash } from 'node:crypto';
 
-import { DomainError, type Member } from '@lintel/domain';
-import sharp from 'sharp';
+import { DomainError, LIMITS, type Member } from '@lintel/domain';
+import sharp, { type Sharp } from 'sharp';
 
 import type { Dependencies } from '../dependencies';
 
 const MAX_PIXEL_COUNT = 25_000_000;
+const INITIAL_QUALITY = 80;
+const QUALITY_STEP = 20;
+
+/** Lowers `quality` until the image fits `maxByteCount`, or no lower step is left. */
+async function encodeJpeg(image: Sharp, maxByteCount: number, quality = INITIAL_QUALITY): Promise<Buffer> {
+  const bytes = await image.jpeg({ quality }).toBuffer();
+  if (bytes.length <= maxByteCount || quality <= QUALITY_STEP) return bytes;
+  return encodeJpeg(image, maxByteCount, quality - QUALITY_STEP);
+}
 
 /** Decodes the whole image, and returns it without EXIF or XMP data, which can hold a location. */
 async function decodeJpeg(upload: Buffer): Promise<{ bytes: Buffer; shortSidePixels: number }> {
   const image = sharp(upload, { limitInputPixels: MAX_PIXEL_COUNT });
   const { format, width, height, exif, xmp } = await image.metadata();
   if (format !== 'jpeg') throw new Error(`the format is ${format}`);
-  const strippedBytes = await image.autoOrient().jpeg().toBuffer();
+  // A face photo that the phone has compressed to fit the limit must still fit it afterwards.
+  const strippedBytes = await encodeJpeg(image.autoOrient(), Math.max(upload.length, LIMITS.facePhotoBytes));
   return { bytes: (exif ?? xmp) ? strippedBytes : upload, shortSidePixels: Math.min(width, height) };
 }
 
