@@ -1,15 +1,28 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { CredentialType, Timestamp, Validity } from '@lintel/domain';
+import type { CredentialType, DoorRefusalReason, Timestamp, Validity } from '@lintel/domain';
 
-import type { DoorGateway, DoorGrant, DoorReply, DoorRequest } from '../server/src/credentials/DoorGateway';
+import { isSameAddress } from '../server/src/credentials/doorAddress';
+import type { DoorGateway, DoorReply, DoorRequest } from '../server/src/credentials/DoorGateway';
 
-export const RESPONSE_MODES = ['confirm', 'reject', 'no_face', 'timeout'] as const;
+/** `timeout` drops the request. `lost_reply` applies it and drops the reply. */
+export const RESPONSE_MODES = [
+  'confirm',
+  'reject',
+  'no_face',
+  'duplicate_passcode',
+  'capacity_exceeded',
+  'door_not_found',
+  'timeout',
+  'lost_reply',
+] as const;
 export type ResponseMode = (typeof RESPONSE_MODES)[number];
 
 interface Access extends Validity {
   type: CredentialType;
   passcode?: string;
+  /** The end of a fingerprint's enrolment. */
+  deadline?: Timestamp;
   /** False for a fingerprint until the reader has recorded it. */
   isEnrolled: boolean;
 }
@@ -28,10 +41,15 @@ function getEntryKey({ address, credentialId }: DoorRequest): string {
   return JSON.stringify([address.orgId, address.siteId, address.gatewayId, address.roomId, credentialId]);
 }
 
+function createRefusal(reason: DoorRefusalReason): DoorReply {
+  return { status: 'refused', reason };
+}
+
 /** A door system in memory. It keeps what it was sent, and opens only for that. */
 export function createDoorStandIn({ initialEntries = [], saveEntry }: DoorStandInOptions = {}) {
   const entries = new Map(initialEntries.map((entry) => [getEntryKey(entry), entry]));
   const settings: { responseMode: ResponseMode; replyDelayMs: number } = { responseMode: 'confirm', replyDelayMs: 0 };
+  const listEntries = () => [...entries.values()];
 
   async function storeEntry(
     { address, credentialId, revision }: DoorRequest,
@@ -43,36 +61,58 @@ export function createDoorStandIn({ initialEntries = [], saveEntry }: DoorStandI
     return { status: 'confirmed', deviceRef: `stand-in:${credentialId}` };
   }
 
-  async function handleRequest(applyRequest: () => DoorReply | Promise<DoorReply>): Promise<DoorReply> {
+  async function handleRequest(applyRequest: (mode: ResponseMode) => DoorReply | Promise<DoorReply>) {
     const { responseMode, replyDelayMs } = settings;
     if (replyDelayMs > 0) await sleep(replyDelayMs);
     if (responseMode === 'timeout') throw new Error('the door stand-in has responseMode timeout');
-    return responseMode === 'reject' ? { status: 'refused', reason: 'refused' } : applyRequest();
+    if (responseMode === 'reject') return createRefusal('refused');
+    if (responseMode === 'door_not_found') return createRefusal('door_not_found');
+    const reply = await applyRequest(responseMode);
+    if (responseMode === 'lost_reply') throw new Error('the door stand-in has responseMode lost_reply');
+    return reply;
   }
 
-  function grantAccess(request: DoorRequest & Validity, details: Omit<Access, keyof Validity>) {
+  function storeAccess(request: DoorRequest & Validity, details: Omit<Access, keyof Validity>) {
     const entry = entries.get(getEntryKey(request));
-    if (entry && !entry.access) return { status: 'refused', reason: 'refused' } as const;
-    if (entry && entry.revision >= request.revision) return storeEntry(entry, entry.access);
+    if (entry && (!entry.access || entry.revision > request.revision)) return createRefusal('refused');
+    if (entry?.access && entry.revision === request.revision) {
+      // A repeated call keeps a finger that was recorded since, and can only extend the enrolment.
+      const deadline = [entry.access.deadline, details.deadline].sort().at(-1);
+      return storeEntry(entry, { ...entry.access, deadline });
+    }
     return storeEntry(request, { ...details, validFrom: request.validFrom, validTo: request.validTo });
   }
 
-  function grantFace(request: DoorGrant) {
-    if (settings.responseMode === 'no_face') return { status: 'refused', reason: 'no_face' } as const;
-    return grantAccess(request, { type: 'face', isEnrolled: true });
+  function isPasscodeInUse({ address, credentialId }: DoorRequest, passcode: string): boolean {
+    return listEntries().some(
+      (entry) =>
+        entry.access?.passcode === passcode &&
+        entry.credentialId !== credentialId &&
+        isSameAddress(entry.address, address),
+    );
+  }
+
+  function handleIssue(request: DoorRequest & Validity, details: Omit<Access, keyof Validity>) {
+    return handleRequest((mode) => {
+      if (mode === 'capacity_exceeded') return createRefusal(mode);
+      if (mode === 'no_face' && details.type === 'face') return createRefusal(mode);
+      if (details.passcode && (mode === 'duplicate_passcode' || isPasscodeInUse(request, details.passcode))) {
+        return createRefusal('duplicate_passcode');
+      }
+      return storeAccess(request, details);
+    });
   }
 
   function changeValidity(request: DoorRequest & Validity) {
     const access = entries.get(getEntryKey(request))?.access;
-    return access ? grantAccess(request, access) : ({ status: 'refused', reason: 'refused' } as const);
+    return access ? storeAccess(request, access) : createRefusal('refused');
   }
 
   const gateway: DoorGateway = {
-    issue: (request) =>
-      handleRequest(() => grantAccess(request, { type: 'passcode', passcode: request.passcode, isEnrolled: true })),
+    issue: (request) => handleIssue(request, { type: 'passcode', passcode: request.passcode, isEnrolled: true }),
     enrolFingerprint: (request) =>
-      handleRequest(() => grantAccess(request, { type: 'fingerprint', isEnrolled: false })),
-    uploadFace: (request) => handleRequest(() => grantFace(request)),
+      handleIssue(request, { type: 'fingerprint', deadline: request.deadline, isEnrolled: false }),
+    uploadFace: (request) => handleIssue(request, { type: 'face', isEnrolled: true }),
     updateValidity: (request) => handleRequest(() => changeValidity(request)),
     revoke: (request) => handleRequest(() => storeEntry(request, null)),
   };
@@ -80,10 +120,10 @@ export function createDoorStandIn({ initialEntries = [], saveEntry }: DoorStandI
   return {
     gateway,
     settings,
-    listEntries: () => [...entries.values()],
+    listEntries,
 
     isUnlocked(roomId: string, passcode: string, timestamp: Timestamp): boolean {
-      return [...entries.values()].some(
+      return listEntries().some(
         ({ address, access }) =>
           address.roomId === roomId &&
           access?.passcode === passcode &&
@@ -92,10 +132,13 @@ export function createDoorStandIn({ initialEntries = [], saveEntry }: DoorStandI
       );
     },
 
-    /** Records a finger at the reader. Returns null when no enrolment is open for the credential. */
-    async recordFingerprint(credentialId: string): Promise<DoorEntry | null> {
-      const entry = [...entries.values()].find((candidate) => candidate.credentialId === credentialId);
-      if (entry?.access?.type !== 'fingerprint') return null;
+    /**
+     * Records a finger at the reader. Returns null when the credential has no enrolment, or when
+     * `timestamp` is given and past its deadline.
+     */
+    async recordFingerprint(credentialId: string, timestamp?: Timestamp): Promise<DoorEntry | null> {
+      const entry = listEntries().findLast((candidate) => candidate.credentialId === credentialId);
+      if (!entry?.access?.deadline || (timestamp && timestamp >= entry.access.deadline)) return null;
       await storeEntry(entry, { ...entry.access, isEnrolled: true });
       return entry;
     },
@@ -103,3 +146,8 @@ export function createDoorStandIn({ initialEntries = [], saveEntry }: DoorStandI
 }
 
 export type DoorStandIn = ReturnType<typeof createDoorStandIn>;
+
+/** The event that a reader reports after it has recorded a finger. */
+export function buildEnrolmentEvent({ address, credentialId, revision }: DoorRequest) {
+  return { type: 'fingerprint.enrolled', data: { address, credentialId, revision } };
+}

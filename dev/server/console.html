@@ -93,7 +93,11 @@
         <option value="confirm">Confirm</option>
         <option value="reject">Refuse</option>
         <option value="no_face">Find no face</option>
+        <option value="duplicate_passcode">Refuse a passcode as a duplicate</option>
+        <option value="capacity_exceeded">Report a full lock</option>
+        <option value="door_not_found">Find no door</option>
         <option value="timeout">Time out</option>
+        <option value="lost_reply">Apply the request and lose the reply</option>
       </select>
     </section>
     <section>

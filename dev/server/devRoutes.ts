@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { applyEnrolmentEvent, compareNaturally, DomainError, idSchema, timestampSchema } from '@lintel/domain';
+import { compareNaturally, DomainError, idSchema, timestampSchema } from '@lintel/domain';
 import { z } from 'zod';
 
-import { transitionCredential } from '../../server/src/credentials/transitionCredential';
+import { signWebhook } from '../../server/src/adapters/signedWebhook';
 import type { Dependencies } from '../../server/src/dependencies';
 import type { App } from '../../server/src/http/App';
-import { type DoorStandIn, RESPONSE_MODES } from '../../test/doorStandIn';
+import { buildEnrolmentEvent, type DoorStandIn, RESPONSE_MODES } from '../../test/doorStandIn';
 import type { LoggedMessage } from './messageLog';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -17,7 +17,7 @@ const unlockSchema = z.object({ roomId: idSchema, passcode: z.string(), timestam
 const fingerprintSchema = z.object({ credentialId: idSchema });
 
 export function registerDevRoutes(app: App, dependencies: Dependencies, door: DoorStandIn, messages: LoggedMessage[]) {
-  const { database, clock } = dependencies;
+  const { database, clock, doorEventSecret } = dependencies;
 
   // The dev server listens on the LAN for phones, but these routes reveal sign-in codes.
   app.addHook('onRequest', async (request) => {
@@ -63,11 +63,10 @@ export function registerDevRoutes(app: App, dependencies: Dependencies, door: Do
   }));
 
   app.post('/dev/door/fingerprint', { schema: { body: fingerprintSchema } }, async ({ body }, reply) => {
-    const entry = await door.recordFingerprint(body.credentialId);
+    const entry = await door.recordFingerprint(body.credentialId, clock.getNow());
     if (entry) {
-      await transitionCredential(database, { orgId: entry.address.orgId, id: entry.credentialId }, (credential) =>
-        applyEnrolmentEvent(credential, clock.getNow()),
-      );
+      const signedEvent = signWebhook(doorEventSecret, buildEnrolmentEvent(entry));
+      await app.inject({ method: 'POST', url: '/door/events', ...signedEvent });
     }
     return reply.status(204).send();
   });

@@ -23,9 +23,13 @@ function activateCredential(credential: Credential): Credential {
   return { ...credential, state: 'active', facePhotoRef: null, enrolmentDeadline: null, nextAttemptAt: null };
 }
 
+function isEnrolmentRequested({ state, type }: Credential): boolean {
+  return state === 'pending' && type === 'fingerprint';
+}
+
 function applyConfirmation(credential: Credential, now: Timestamp): Credential {
   if (credential.state === 'revoking') return completeRevocation(credential, now);
-  if (credential.state === 'pending' && credential.type === 'fingerprint') {
+  if (isEnrolmentRequested(credential)) {
     const enrolmentDeadline = addSeconds(now, ENROLMENT_WINDOW_SECONDS);
     return { ...credential, state: 'enrolling', enrolmentDeadline, nextAttemptAt: enrolmentDeadline };
   }
@@ -63,9 +67,13 @@ function isEnrolmentOpen({ state, enrolmentDeadline }: Credential, now: Timestam
   return state === 'enrolling' && enrolmentDeadline !== null && now < enrolmentDeadline;
 }
 
-/** Returns the active credential, or null when the reader's event comes too late. */
+/**
+ * Returns the active credential after a reader event for its present revision, or null when the
+ * event comes too late. The credential is still pending if the reply that opened the enrolment was lost.
+ */
 export function applyEnrolmentEvent(credential: Credential, now: Timestamp): Credential | null {
-  return isEnrolmentOpen(credential, now) ? activateCredential(credential) : null;
+  const isAwaitingEvent = isEnrolmentRequested(credential) || isEnrolmentOpen(credential, now);
+  return isAwaitingEvent ? activateCredential({ ...credential, lastError: null }) : null;
 }
 
 /** Returns the failed credential, or null unless it is enrolling past its deadline. */

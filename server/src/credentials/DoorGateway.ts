@@ -23,7 +23,7 @@ export type DoorReply = Exclude<DoorResult, { status: 'timeout' }>;
 /**
  * The door system. Calls are idempotent by credential id and revision, and the door keeps the
  * highest revision. It refuses to issue an id that it has revoked, and confirms revoking one that
- * it never saw. A call that has no verdict within 30 s rejects.
+ * it never saw. A refused call changed nothing. A call without a verdict rejects.
  */
 export interface DoorGateway {
   issue(request: DoorGrant & { passcode: string }): Promise<DoorReply>;

@@ -4,7 +4,7 @@ import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connectDatabase';
 import type { Tables } from '../database/tables';
 
-/** Longer than any DoorGateway call, so that a claim expires only after its process has died. */
+/** Longer than two consecutive DoorGateway timeouts, so that a claim expires only after its process has died. */
 const CLAIM_SECONDS = 60;
 const MAX_CALLS_IN_FLIGHT_PER_SITE = 50;
 

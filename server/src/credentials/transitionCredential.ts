@@ -7,7 +7,7 @@ import { writeRecords } from '../records/writeRecords';
 
 /**
  * Applies `transition` to the credential as it is under the organisation's lock. Returns false,
- * having changed nothing, when the credential is unknown or `transition` returns null.
+ * having changed no record, when the credential is unknown or `transition` returns null.
  */
 export function transitionCredential(
   database: Database,

@@ -38,4 +38,17 @@ create index on credentials (room_id);
 create index on credentials (secret_hash) where state <> 'revoked';
 create index on credentials (face_photo_ref) where face_photo_ref is not null;
 create index on credentials (next_attempt_at) where next_attempt_at is not null;
+
+create table door_grants (
+  org_id uuid not null,
+  credential_id uuid not null,
+  id bigint generated always as identity,
+  revision integer not null,
+  site_id text not null,
+  gateway_id text not null,
+  valid_from timestamptz not null,
+  valid_to timestamptz not null,
+  primary key (org_id, credential_id, id),
+  foreign key (org_id, credential_id) references credentials on delete cascade
+);
 `;

@@ -4,21 +4,14 @@ import type { Dependencies } from '../dependencies';
 import type { ClaimedCredential } from './claimDueCredentials';
 import type { DoorReply, DoorRequest } from './DoorGateway';
 
-/** Makes the one DoorGateway call that the credential's state and type ask for. */
-export async function callDoor(
+/** Makes the DoorGateway call that issues a pending credential of this type. */
+export async function sendCredential(
   { database, clock, secrets, doorGateway }: Dependencies,
   credential: ClaimedCredential,
+  request: DoorRequest,
 ): Promise<DoorReply> {
-  const { orgId, roomId, validFrom, validTo } = credential;
-  const request: DoorRequest = {
-    address: { orgId, siteId: credential.doorSiteId, gatewayId: credential.doorGatewayId, roomId },
-    credentialId: credential.id,
-    revision: credential.revision,
-  };
-  if (credential.state === 'revoking') return doorGateway.revoke(request);
-  if (credential.state === 'active') return doorGateway.updateValidity({ ...request, validFrom, validTo });
-
-  const grant = { ...request, validFrom, validTo, holderName: credential.holderName };
+  const { orgId, validFrom, validTo, holderName } = credential;
+  const grant = { ...request, validFrom, validTo, holderName };
   switch (credential.type) {
     case 'passcode':
       if (!credential.passcodeCiphertext) throw new Error(`pending credential ${credential.id} has no passcode`);

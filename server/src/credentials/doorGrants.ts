@@ -1,0 +1,71 @@
+// door_grants has a row for each issue call that a door may have applied. The credential row cannot
+// tell that, because its address and validity can change after a call whose reply was lost.
+import type { Timestamp, Validity } from '@lintel/domain';
+import type { Generated } from 'kysely';
+
+import type { Database } from '../database/connectDatabase';
+import type { ClaimedCredential } from './claimDueCredentials';
+import type { DoorAddress, DoorRequest } from './DoorGateway';
+
+interface DoorGrantTable extends Validity, Omit<DoorAddress, 'roomId'> {
+  credentialId: string;
+  id: Generated<number>;
+  revision: number;
+}
+
+function addGrantTable(database: Database) {
+  return database.withTables<{ doorGrants: DoorGrantTable }>();
+}
+
+function buildGrantDeletion(database: Database, { address: { orgId, siteId, gatewayId }, credentialId }: DoorRequest) {
+  return addGrantTable(database)
+    .deleteFrom('doorGrants')
+    .where((expression) => expression.and({ orgId, credentialId, siteId, gatewayId }));
+}
+
+/** Must precede the call, so that the row survives a process that dies during it. Returns the row's id. */
+export async function insertGrant(
+  database: Database,
+  { address: { orgId, siteId, gatewayId }, credentialId, revision }: DoorRequest,
+  { validFrom, validTo }: Validity,
+): Promise<number> {
+  const { id } = await addGrantTable(database)
+    .insertInto('doorGrants')
+    .values({ orgId, credentialId, revision, siteId, gatewayId, validFrom, validTo })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function deleteRefusedGrant(database: Database, request: DoorRequest, grantId: number): Promise<void> {
+  await buildGrantDeletion(database, request).where('id', '=', grantId).execute();
+}
+
+export async function deleteSupersededGrants(database: Database, request: DoorRequest): Promise<void> {
+  await buildGrantDeletion(database, request).where('revision', '<', request.revision).execute();
+}
+
+export async function deleteRevokedGrants(database: Database, request: DoorRequest): Promise<void> {
+  await buildGrantDeletion(database, request).execute();
+}
+
+/** The doors that may open for `credential`, from `now` on, at a time when it must not open them. */
+export async function listDoorsWithExcessAccess(
+  database: Database,
+  { orgId, id, roomId, state, validFrom, validTo }: ClaimedCredential,
+  now: Timestamp,
+): Promise<DoorAddress[]> {
+  const doors = await addGrantTable(database)
+    .selectFrom('doorGrants')
+    .select(['siteId', 'gatewayId'])
+    .distinct()
+    .where((expression) => expression.and({ orgId, credentialId: id }))
+    .$if(state !== 'revoking', (query) =>
+      query.where('validTo', '>', now).where((expression) => {
+        const endsLater = expression('validTo', '>', validTo);
+        return validFrom > now ? endsLater.or('validFrom', '<', validFrom) : endsLater;
+      }),
+    )
+    .execute();
+  return doors.map((door) => ({ orgId, roomId, ...door }));
+}

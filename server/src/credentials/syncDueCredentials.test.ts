@@ -1,0 +1,255 @@
+import { randomUUID } from 'node:crypto';
+
+import { addSeconds } from '@lintel/domain';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createJpeg } from '../../../test/door/support/createJpeg';
+import { createTestCredential, NEW_PASSCODE, uploadPhoto } from '../../../test/door/support/createTestCredential';
+import { setUpDoorServer, startAnotherWorker, startBlockedIssue } from '../../../test/door/support/setUpDoorServer';
+import { buildCheckInPayload, buildPasscodeRequest, PASSCODE } from '../../../test/support/payloads';
+import { TEST_START_TIME } from '../../../test/support/setUpTestServer';
+import { startBackgroundTasks } from '../backgroundTasks';
+import { DOOR_CALL_TIMEOUT_MS } from './waitForVerdict';
+
+const server = setUpDoorServer();
+
+describe('retries', () => {
+  it('spreads five tries over five minutes', async () => {
+    const credential = await createTestCredential(server);
+    const callTimes = [];
+    vi.spyOn(server.door.gateway, 'issue').mockImplementation(async () => {
+      callTimes.push(server.getNow());
+      throw new Error('no reply');
+    });
+
+    for (let elapsedSeconds = 0; elapsedSeconds < 900; elapsedSeconds += 10) {
+      await server.runWorker();
+      server.advanceTime(10);
+    }
+
+    expect(callTimes).toEqual([0, 20, 60, 140, 300].map((seconds) => addSeconds(TEST_START_TIME, seconds)));
+    expect(await credential.pullRecord()).toMatchObject({ state: 'failed', attempts: 5, lastError: 'timeout' });
+  });
+
+  it('counts a call that never settles as a timeout', async () => {
+    const credential = await createTestCredential(server);
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const { run } = await startBlockedIssue(server);
+
+    vi.advanceTimersByTime(DOOR_CALL_TIMEOUT_MS);
+    await run;
+
+    expect(await credential.readRow()).toMatchObject({ attempts: 1, lastError: 'timeout', lockedUntil: null });
+  });
+
+  it('replaces the passcode on the door when a failed credential is retried', async () => {
+    const credential = await createTestCredential(server);
+    await credential.runTries('lost_reply', 'reject');
+
+    await credential.retrySync({ passcode: NEW_PASSCODE });
+    await credential.runTries('confirm');
+
+    expect([credential.isUnlocked(), credential.isUnlocked({ passcode: NEW_PASSCODE })]).toEqual([false, true]);
+  });
+});
+
+describe('claims', () => {
+  it('keeps a second worker from calling while a call is in flight', async () => {
+    await createTestCredential(server);
+    const runSecondWorker = await startAnotherWorker(server);
+    const { issueSpy, finishRun } = await startBlockedIssue(server);
+
+    server.advanceTime(59);
+    await runSecondWorker();
+    await finishRun();
+
+    expect(issueSpy).toHaveBeenCalledOnce();
+  });
+
+  it('lets a second worker take over a claim after 60 seconds', async () => {
+    const credential = await createTestCredential(server);
+    const runSecondWorker = await startAnotherWorker(server);
+    onTestFinished((await startBlockedIssue(server)).finishRun);
+
+    server.advanceTime(60);
+    await runSecondWorker();
+
+    expect(await credential.pullRecord()).toMatchObject({ state: 'active' });
+  });
+
+  it('stamps no version', async () => {
+    const credential = await createTestCredential(server);
+    const { version } = await credential.readRow();
+
+    onTestFinished((await startBlockedIssue(server)).finishRun);
+
+    expect(await credential.readRow()).toMatchObject({ version, lockedUntil: expect.any(String) });
+  });
+
+  it('serves one site while every call to another is unanswered', async () => {
+    const { manager } = await createTestCredential(server, 'fingerprint');
+    const { roomIds } = await manager.createRooms(['101', '102'], { doorSystemSiteId: 'unresponsive' });
+    for (const [roomIndex, roomId] of roomIds.entries()) {
+      const passcodes = Array.from({ length: 30 }, (_, index) => String(730_000 + roomIndex * 100 + index));
+      const credentials = passcodes.map((passcode) => buildPasscodeRequest({ passcode }));
+      await manager.applyEdit('checkInTenant', buildCheckInPayload(roomId, { credentials }));
+    }
+    const { issue } = server.door.gateway;
+    const unansweredCalls = [];
+    vi.spyOn(server.door.gateway, 'issue').mockImplementation((request) =>
+      request.address.siteId === 'unresponsive'
+        ? new Promise((resolve) => unansweredCalls.push(resolve))
+        : issue(request),
+    );
+    const stopBackgroundTasks = startBackgroundTasks(server.dependencies, server.app.log);
+    onTestFinished(async () => {
+      for (const resolve of unansweredCalls) resolve({ status: 'confirmed' });
+      await stopBackgroundTasks();
+    });
+    await expect.poll(() => unansweredCalls.length, { timeout: 10_000 }).toBe(50);
+
+    const { credentialId } = await manager.createTenancy();
+
+    await expect
+      .poll(() => manager.pullRecord('credentials', credentialId), { timeout: 10_000 })
+      .toMatchObject({ state: 'active' });
+    expect(unansweredCalls).toHaveLength(50);
+  });
+});
+
+describe('fingerprint enrolment', () => {
+  it.each([
+    [1799, { state: 'enrolling', enrolmentDeadline: addSeconds(TEST_START_TIME, 1800) }],
+    [1800, { state: 'failed', lastError: 'enrolment_timeout', enrolmentDeadline: null }],
+  ])('after a restart and %i seconds without an event is %j', async (seconds, expected) => {
+    const credential = await createTestCredential(server, 'fingerprint');
+    await server.runWorker();
+    const runRestartedWorker = await startAnotherWorker(server);
+
+    server.advanceTime(seconds);
+    await runRestartedWorker();
+
+    expect(await credential.pullRecord()).toMatchObject(expected);
+  });
+
+  it('gets a new deadline on retry', async () => {
+    const credential = await createTestCredential(server, 'fingerprint');
+    await server.runWorker();
+    server.advanceTime(1800);
+    await server.runWorker();
+
+    await credential.retrySync();
+    await server.runWorker();
+
+    const enrolmentDeadline = addSeconds(TEST_START_TIME, 3600);
+    expect(await credential.pullRecord()).toMatchObject({ state: 'enrolling', enrolmentDeadline });
+  });
+});
+
+describe('a passcode that another credential has', () => {
+  async function issueSamePasscode({ manager, tenancyId }) {
+    const { credentialId } = await manager.applyEdit('issueCredential', buildPasscodeRequest({ tenancyId }));
+    return manager.pullRecord('credentials', credentialId);
+  }
+
+  it('fails without a door call', async () => {
+    const duplicate = await issueSamePasscode(await createTestCredential(server));
+
+    expect(duplicate).toMatchObject({ state: 'failed', lastError: 'duplicate_passcode', nextAttemptAt: null });
+  });
+
+  it('marks the other credential for reset', async () => {
+    const credential = await createTestCredential(server);
+
+    await issueSamePasscode(credential);
+
+    expect(await credential.pullRecord()).toMatchObject({ state: 'pending', needsReset: true });
+  });
+
+  it.each([
+    ['timeout', 'failed'],
+    ['confirm', 'pending'],
+  ])('after a revocation in mode %s is %s', async (responseMode, state) => {
+    const credential = await createTestCredential(server);
+    await credential.manager.applyEdit('revokeCredential', { credentialId: credential.credentialId });
+    await credential.runTries(responseMode);
+
+    expect(await issueSamePasscode(credential)).toMatchObject({ state });
+  });
+
+  it('is accepted in another community', async () => {
+    const { manager } = await createTestCredential(server);
+
+    const { credentialId } = await manager.createTenancy();
+
+    expect(await manager.pullRecord('credentials', credentialId)).toMatchObject({ state: 'pending' });
+  });
+});
+
+describe('the encrypted passcode', () => {
+  it('is kept between tries', async () => {
+    const credential = await createTestCredential(server);
+
+    await credential.runTries('timeout');
+
+    const { passcodeCiphertext } = await credential.readRow();
+    expect(server.dependencies.secrets.decryptText(passcodeCiphertext)).toBe(PASSCODE);
+  });
+
+  it.each([
+    ['the door confirms', (credential) => credential.runTries('confirm')],
+    ['the door refuses', (credential) => credential.runTries('reject')],
+    ['five tries time out', (credential) => credential.runTries(...Array(5).fill('timeout'))],
+    ['the tenant moves out', (credential) => credential.moveOutTenant()],
+    [
+      'it is reset',
+      ({ manager, credentialId }) =>
+        manager.applyEdit('resetPasscode', { credentialId, newCredentialId: randomUUID(), passcode: NEW_PASSCODE }),
+    ],
+  ])('is erased when %s', async (_name, leavePending) => {
+    const credential = await createTestCredential(server);
+
+    await leavePending(credential);
+
+    expect(await credential.readRow()).toMatchObject({ passcodeCiphertext: null, secretHash: expect.any(String) });
+  });
+});
+
+describe('the face photo', () => {
+  function findPhoto(id) {
+    return server.database.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
+  }
+
+  it('is sent again on a retry without a retake', async () => {
+    const credential = await createTestCredential(server, 'face');
+    await credential.runTries('capacity_exceeded');
+    const uploadSpy = vi.spyOn(server.door.gateway, 'uploadFace');
+
+    await credential.retrySync();
+    await credential.runTries('confirm');
+
+    expect(uploadSpy).toHaveBeenCalledExactlyOnceWith(expect.objectContaining({ photo: await createJpeg() }));
+  });
+
+  it.each([
+    ['the door confirms', (credential) => credential.runTries('confirm')],
+    ['the tenant moves out', (credential) => credential.moveOutTenant()],
+  ])('is erased when %s', async (_name, leavePending) => {
+    const credential = await createTestCredential(server, 'face');
+
+    await leavePending(credential);
+
+    expect(await findPhoto(credential.facePhotoRef)).toBeUndefined();
+  });
+
+  it('is replaced by a retake', async () => {
+    const credential = await createTestCredential(server, 'face');
+    await credential.runTries('no_face');
+    const { id } = await uploadPhoto(credential.manager, await createJpeg());
+
+    await credential.retrySync({ facePhotoRef: id });
+
+    expect([await findPhoto(credential.facePhotoRef), await findPhoto(id)]).toEqual([undefined, { id }]);
+  });
+});
