@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { TenantsScreen as default } from '@/features/tenants/TenantsScreen';

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFilteredTable } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
@@ -17,12 +18,13 @@ import { useRoomCounts } from '../communities/useRoomCounts';
 
 function RoomCountCard({ status, count }: { status: RoomStatus; count: number }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const label = t(`rooms.status.${status}`);
   return (
     <Card
       label={`${label}, ${count}`}
       onPress={() => router.push({ pathname: '/rooms', params: { status } })}
-      style={styles.roomCard}
+      style={[styles.roomCard, isNarrow && styles.narrowCard]}
     >
       <Text variant="number">{count}</Text>
       <Row gap="xs">
@@ -44,9 +46,15 @@ interface WorkCountCardProps {
 }
 
 function WorkCountCard({ icon, tone, label, count, route }: WorkCountCardProps) {
+  const isNarrow = useIsNarrow();
+  const iconTone = count > 0 ? tone : 'neutral';
   return (
-    <Card label={`${label}, ${count}`} onPress={() => router.navigate(route)} style={styles.workCard}>
-      <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} />
+    <Card
+      label={`${label}, ${count}`}
+      onPress={() => router.navigate(route)}
+      style={[styles.workCard, isNarrow && styles.narrowCard]}
+    >
+      {isNarrow ? <Icon name={icon} size={24} color={iconTone} /> : <IconTile icon={icon} tone={iconTone} />}
       <Column isFlexible>
         <Text variant="number">{count}</Text>
         <Text variant="caption" color="muted">
@@ -92,5 +100,6 @@ export function CountCards() {
 const styles = StyleSheet.create({
   roomCard: { flexGrow: 1, minWidth: '27%', padding: spacing.md, gap: 0 },
   workCard: { flex: 1, padding: spacing.md, gap: 10, flexDirection: 'row', alignItems: 'center' },
+  narrowCard: { minWidth: '24%', paddingLeft: 10, paddingRight: 6, paddingVertical: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radius.full },
 });

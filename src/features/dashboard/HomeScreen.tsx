@@ -1,33 +1,48 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '@/components/layout/Screen';
+import { SEARCH_BAR_HEIGHT, SearchButton } from '@/components/SearchBar';
 import { Skeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
 import { SyncBanner } from '@/components/SyncBanner';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectIsLoading } from '@/redux/selectors';
 import { spacing } from '@/theme';
 
 import { NoCommunities } from '../communities/NoCommunities';
 import { RevocationAlert } from '../credentials/RevocationAlert';
+import { useBackgroundIndexing } from '../search/useBackgroundIndexing';
+import { AttentionSection } from './AttentionSection';
 import { CountCards } from './CountCards';
 import { HomeHeader } from './HomeHeader';
+import { HomeLayout } from './HomeLayout';
+import { UnconfirmedDatesNotice } from './UnconfirmedDatesNotice';
 
 export function HomeScreen() {
-  const refreshControl = usePullToRefresh();
+  const { t } = useTranslation();
   const isLoading = useAppSelector(selectIsLoading);
   const hasCommunities = useAppSelector((state) => selectCommunities(state).length > 0);
+  useBackgroundIndexing();
   return (
-    <Screen>
+    <HomeLayout>
       <HomeHeader />
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <Column gap="md" style={[styles.content, hasCommunities && styles.overlapping]}>
+        {hasCommunities && (
+          <SearchButton placeholder={t('search.placeholder')} onPress={() => router.push('/search')} />
+        )}
         <RevocationAlert />
         <SyncBanner />
+        <UnconfirmedDatesNotice />
         {isLoading ? <Skeleton /> : <CountCards />}
+        {hasCommunities && <AttentionSection />}
         {!isLoading && !hasCommunities && <NoCommunities />}
-      </ScrollView>
-    </Screen>
+      </Column>
+    </HomeLayout>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg, gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  overlapping: { marginTop: -SEARCH_BAR_HEIGHT / 2, paddingTop: 0 },
+});

@@ -10,7 +10,7 @@ import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 import { useTheme } from '@/theme';
 
-export function describeTimeLeft(t: TFunction, { startDate, endDate }: LeaseDates, today: CalendarDate): string {
+function describeTimeLeft(t: TFunction, { startDate, endDate }: LeaseDates, today: CalendarDate): string {
   if (today < startDate) return t('rooms.startsIn', { count: countDaysBetween(today, startDate) });
   if (today > endDate) return t('rooms.daysOverdue', { count: countDaysBetween(endDate, today) });
   return today === endDate ? t('rooms.endsToday') : t('rooms.daysLeft', { count: countDaysBetween(today, endDate) });

@@ -12,6 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { AmountField } from '@/components/form/AmountField';
 import { DateField } from '@/components/form/DateField';
@@ -20,13 +21,12 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Section } from '@/components/Section';
 import { useRoomRecords } from '@/hooks/useRecords';
-import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
-import { useTenant } from '@/hooks/useTenancy';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
 import { CredentialCard } from '../credentials/CredentialCard';
 import { RefundCard } from './RefundCard';
+import { useTenancyLabel } from './useTenancyLabel';
 
 const formSchema = z.object({
   movedOutAt: calendarDateSchema,
@@ -45,8 +45,7 @@ interface MoveOutFormProps {
 export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormProps) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
-  const tenant = useTenant(tenancy);
-  const location = useRoomLocation(tenancy.roomId);
+  const subtitle = useTenancyLabel(tenancy);
   const credentials = useRoomRecords('credentials', tenancy.roomId).filter(
     (credential) => !isRevocationStarted(credential),
   );
@@ -67,7 +66,7 @@ export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormPro
   return (
     <FormScreen
       title={t('moveOut.title')}
-      subtitle={tenant && location && `${tenant.name} · ${formatRoomLabel(location)}`}
+      subtitle={subtitle}
       form={form}
       submitLabel={t('moveOut.confirm')}
       submitVariant="danger"
@@ -104,6 +103,9 @@ export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormPro
       </Card>
       <RefundCard deposit={deposit} depositDeduction={deductionError ? undefined : depositDeduction} />
       <Section title={t('moveOut.accessToRemove')}>
+        {tenancy.hasUnmanagedAccess && (
+          <Banner tone="warning" icon="key" title={t('moveOut.oldAccess')} message={t('moveOut.oldAccessSteps')} />
+        )}
         <CredentialCard credentials={credentials} />
       </Section>
     </FormScreen>

@@ -18,6 +18,7 @@ import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CredentialCard } from '../credentials/CredentialCard';
 import { RefundCard } from './RefundCard';
+import { UnmanagedAccessCard } from './UnmanagedAccessCard';
 import { useReceiptText } from './useReceiptText';
 
 const OUTCOME_APPEARANCES = {
@@ -68,6 +69,7 @@ function Receipt({ tenancy }: { tenancy: CachedRecord<'tenancies'> }) {
         message={t(`moveOut.outcome.${outcome}`)}
       />
       <SyncBanner />
+      {isSaved && tenancy.hasUnmanagedAccess && <UnmanagedAccessCard tenancyId={tenancy.id} />}
       {isSaved && <RefundCard deposit={tenancy.deposit} depositDeduction={tenancy.depositDeduction} />}
       <Section title={t('credentials.title')}>
         <CredentialCard credentials={credentials} />

@@ -1,12 +1,17 @@
 import { formatMoney, type Tenancy } from '@lintel/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { CallButton } from '@/components/CallButton';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useTenant } from '@/hooks/useTenancy';
+import { radius, spacing } from '@/theme';
 
 import { LeaseProgress } from './LeaseProgress';
 
@@ -14,22 +19,31 @@ export function TenancyCard({ tenancy }: { tenancy: Tenancy }) {
   const { t } = useTranslation();
   const tenant = useTenant(tenancy);
   if (!tenant) return null;
+  const occupants = t('rooms.occupantCount', { count: tenancy.occupants });
+  const deposit = t('rooms.deposit', { amount: formatMoney(tenancy.deposit) });
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={tenant.name} />
-        <Column isFlexible>
-          <Text variant="heading" numberOfLines={2}>
-            {tenant.name}
-          </Text>
-          <Text
-            variant="caption"
-            color="muted"
-          >{`${t('rooms.occupantCount', { count: tenancy.occupants })} · ${t('rooms.deposit', { amount: formatMoney(tenancy.deposit) })}`}</Text>
-        </Column>
+        <Touchable onPress={() => router.push(`/tenant/${tenancy.id}`)} style={styles.link}>
+          <Avatar name={tenant.name} />
+          <Column isFlexible>
+            <Row gap="xs">
+              <Text variant="heading" numberOfLines={2} style={styles.name}>
+                {tenant.name}
+              </Text>
+              <Icon name="chevron-forward" size={16} color="muted" />
+            </Row>
+            <Text variant="caption" color="muted">{`${occupants} · ${deposit}`}</Text>
+          </Column>
+        </Touchable>
         {tenant.phone !== null && <CallButton name={tenant.name} phone={tenant.phone} />}
       </Row>
       <LeaseProgress tenancy={tenancy} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.tile },
+  name: { flexShrink: 1 },
+});

@@ -10,8 +10,10 @@ import {
 } from '@lintel/domain';
 import { z } from 'zod';
 
+const occupantsTextSchema = createNumberTextSchema(occupantsSchema);
+
 export const tenantFormSchema = z
-  .object({ name: nameSchema, phone: phoneSchema, occupants: createNumberTextSchema(occupantsSchema) })
+  .object({ name: nameSchema, phone: phoneSchema, occupants: occupantsTextSchema })
   .and(identityDocumentSchema);
 
 /** The term itself is checked by `useLeaseTermError`, so that its error shows as soon as a date is picked. */
@@ -23,6 +25,14 @@ export const leaseFormSchema = z.object({
   checkInMeterNote: optionalNoteSchema,
 });
 
+export const renewalFormSchema = leaseFormSchema.pick({ endDate: true, rent: true });
+
+export const leaseCorrectionFormSchema = leaseFormSchema
+  .omit({ checkInMeterNote: true })
+  .extend({ occupants: occupantsTextSchema });
+
+export type RenewalFields = z.output<typeof renewalFormSchema>;
+export type LeaseCorrectionFields = z.output<typeof leaseCorrectionFormSchema>;
 export type TenantFormValues = z.input<typeof tenantFormSchema>;
 export type TenantFields = z.output<typeof tenantFormSchema>;
 export type LeaseFormValues = z.input<typeof leaseFormSchema>;

@@ -22,6 +22,15 @@ export const moveOut = defineStrings({
       confirmed: 'No access of theirs opens the door.',
     },
     notMovedOut: 'This move-out was not saved',
+    oldAccess: 'Keys and codes from before Lintel',
+    oldAccessSteps:
+      'Lintel cannot remove these. Collect the keys and delete the codes at the lock, then record them as removed.',
+    oldAccessNeedsManager: 'The alert stays until a manager records them as removed.',
+    recordRemoved: 'Record as removed',
+    recordRemovedTitle: 'Is their old access gone?',
+    recordRemovedMessage:
+      'Confirm only if no key, card or code of theirs opens the door. This ends the alert and is logged under your name.',
+    recordRemovedConfirm: 'Yes, it is removed',
   },
   zh: {
     title: '办理退租',
@@ -44,5 +53,12 @@ export const moveOut = defineStrings({
       confirmed: '其门禁均已无法开门。',
     },
     notMovedOut: '退租未能保存',
+    oldAccess: '导入前发放的钥匙和密码',
+    oldAccessSteps: '门楣无法自动收回。请收回钥匙并在门锁上删除旧密码，然后登记为已收回。',
+    oldAccessNeedsManager: '管理员登记为已收回后，警示才会解除。',
+    recordRemoved: '登记为已收回',
+    recordRemovedTitle: '原有门禁都已收回？',
+    recordRemovedMessage: '请确认其钥匙、门卡和密码都已无法开门。确认后警示解除，并以您的名义记入操作日志。',
+    recordRemovedConfirm: '确认已收回',
   },
 });

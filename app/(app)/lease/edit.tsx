@@ -1,0 +1,1 @@
+export { LeaseCorrectionScreen as default } from '@/features/tenancies/LeaseCorrectionScreen';

@@ -1,0 +1,1 @@
+export { EditTenantScreen as default } from '@/features/tenants/EditTenantScreen';

@@ -1,0 +1,1 @@
+export { UnconfirmedDatesScreen as default } from '@/features/dashboard/UnconfirmedDatesScreen';

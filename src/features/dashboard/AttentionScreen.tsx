@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipScroller } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { RecordList } from '@/components/RecordList';
+import { SyncBanner } from '@/components/SyncBanner';
+import { useRecord } from '@/hooks/useRecords';
+import { useAppSelector } from '@/redux/hooks';
+import { selectCommunityFilter } from '@/redux/selectors';
+
+import { ENDING_SOON_DAYS } from '../tenants/tenancyGroups';
+import { AttentionRow } from './AttentionRow';
+import { ATTENTION_KINDS, compareAttentionItems, useAttentionItems } from './useAttentionItems';
+
+const FILTERS = ['all', ...ATTENTION_KINDS] as const;
+
+export function AttentionScreen() {
+  const { t } = useTranslation();
+  const community = useRecord('communities', useAppSelector(selectCommunityFilter));
+  const itemsByKind = useAttentionItems();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const itemsByFilter = { all: Object.values(itemsByKind).flat(), ...itemsByKind };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('dashboard.needsAttention')} subtitle={community?.name ?? t('common.allCommunities')} />
+      <RecordList
+        items={itemsByFilter[filter]}
+        compareItems={compareAttentionItems}
+        renderItem={(item) => <AttentionRow item={item} />}
+        header={
+          <>
+            <SyncBanner />
+            <ChipScroller>
+              {FILTERS.map((option) => (
+                <Chip
+                  key={option}
+                  label={`${t(`dashboard.filters.${option}`)} ${itemsByFilter[option].length}`}
+                  isSelected={option === filter}
+                  onPress={() => setFilter(option)}
+                />
+              ))}
+            </ChipScroller>
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="checkmark-circle"
+            tone="success"
+            title={t('dashboard.allClear')}
+            message={t(`dashboard.allClearMessage.${filter}`, { dayCount: ENDING_SOON_DAYS })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatusBadge } from '@/components/StatusBadge';
+import type { Tone } from '@/theme';
+
+import type { TenancyGroup } from './tenancyGroups';
+
+export const TENANCY_TONES: Record<TenancyGroup, Tone> = {
+  current: 'info',
+  ending: 'warning',
+  overdue: 'danger',
+  former: 'neutral',
+};
+
+export function TenancyBadge({ group }: { group: TenancyGroup }) {
+  const { t } = useTranslation();
+  return <StatusBadge label={t(`tenants.groups.${group}`)} tone={TENANCY_TONES[group]} />;
+}

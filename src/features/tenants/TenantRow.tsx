@@ -1,0 +1,64 @@
+import { formatPhone, isTenantIncomplete } from '@lintel/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { RowContainer } from '@/components/ListRow';
+import { QueuedBadge } from '@/components/QueuedBadge';
+import { Column, Row } from '@/components/Stack';
+import { StatusBadge } from '@/components/StatusBadge';
+import { Text } from '@/components/Text';
+import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTenant } from '@/hooks/useTenancy';
+import { useAppSelector } from '@/redux/hooks';
+import { selectToday } from '@/redux/selectors';
+import type { CachedRecord } from '@/services/sync/chunks';
+
+import { TENANCY_TONES, TenancyBadge } from './TenancyBadge';
+import { getTenancyGroup } from './tenancyGroups';
+import { useLeaseEndText } from './useLeaseEndText';
+
+interface TenantRowProps {
+  tenancy: CachedRecord<'tenancies'>;
+  /** Shows the phone number in place of the lease's end, for a search result. */
+  isPhoneShown: boolean;
+}
+
+/** Unlike in a `ListRow`, the badge shares the name's line, which leaves the address the full width. */
+export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
+  const { t } = useTranslation();
+  const tenant = useTenant(tenancy);
+  const location = useRoomLocation(tenancy.roomId);
+  const leaseEndText = useLeaseEndText(tenancy);
+  const group = getTenancyGroup(tenancy, useAppSelector(selectToday));
+  if (!tenant || !location) return null;
+
+  const renderBadge = () => {
+    if (tenancy.isQueued ?? tenant.isQueued) return <QueuedBadge />;
+    if (group !== 'current') return <TenancyBadge group={group} />;
+    return isTenantIncomplete(tenant) && <StatusBadge label={t('tenants.incomplete')} tone="warning" />;
+  };
+  return (
+    <RowContainer onPress={() => router.push(`/tenant/${tenancy.id}`)}>
+      <Avatar name={tenant.name} tone={TENANCY_TONES[group]} />
+      <Column isFlexible>
+        <Row gap="sm" style={styles.nameLine}>
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {tenant.name}
+          </Text>
+          {renderBadge()}
+        </Row>
+        <Text variant="small" numberOfLines={1}>
+          {formatRoomLabel(location)}
+          <Text variant="small" color="muted">{` · ${location.community.name}`}</Text>
+        </Text>
+        <Text variant="caption" color="muted">
+          {isPhoneShown && tenant.phone ? formatPhone(tenant.phone) : leaseEndText}
+        </Text>
+      </Column>
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({ nameLine: { minHeight: 26 }, name: { flex: 1 } });
