@@ -7,6 +7,7 @@ export * from './credentialState';
 export * from './doorResult';
 export * from './passcode';
 export * from './validity';
+export * from './visitorValidity';
 
 export const CREDENTIAL_OPERATIONS = {
   issueCredential,

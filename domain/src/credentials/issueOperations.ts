@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-import { addSeconds } from '../calendar';
-import type { Timestamp } from '../entities';
 import { DomainError } from '../errors';
 import { calendarDateSchema, idSchema, nameSchema, timestampSchema } from '../input/fieldSchemas';
 import { reportCode } from '../input/validation';
-import { LIMITS } from '../limits';
 import { defineOperation, describeRoomRecord } from '../operations/defineOperation';
 import { getRecord } from '../operations/recordReader';
 import { assertPermission } from '../permissions';
@@ -14,22 +11,8 @@ import { assertTenancyActive } from '../tenancies/tenancyRecords';
 import { createCredentials, createTenancyCredentials, credentialRequestSchema } from './createCredential';
 import { createStateConflictError, isRevocationStarted, revokeCredentials } from './credentialState';
 import { passcodeSchema } from './passcode';
-import { findEndDateOverrideError, getLeaseValidity, isExpired, type Validity } from './validity';
-
-const SECONDS_PER_HOUR = 3600;
-
-function assertNotExpired(validity: Validity, now: Timestamp): void {
-  if (isExpired(validity, now)) {
-    throw new DomainError('validity_expired', `validTo ${validity.validTo} is not later than now, ${now}`);
-  }
-}
-
-function isVisitorDuration({ validFrom, validTo }: Validity): boolean {
-  return (
-    validTo >= addSeconds(validFrom, SECONDS_PER_HOUR) &&
-    validTo <= addSeconds(validFrom, LIMITS.visitorHours * SECONDS_PER_HOUR)
-  );
-}
+import { assertNotExpired, findEndDateOverrideError, getLeaseValidity } from './validity';
+import { isVisitorDuration } from './visitorValidity';
 
 export const issueCredential = defineOperation({
   payloadSchema: z

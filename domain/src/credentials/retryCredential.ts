@@ -9,6 +9,7 @@ import { loadRoomLocation, type RoomLocation } from '../properties/roomLocation'
 import { getDoorAddress } from './createCredential';
 import { createStateConflictError, isValidityUnconfirmed, scheduleDoorCall } from './credentialState';
 import { passcodeSchema } from './passcode';
+import { assertNotExpired } from './validity';
 
 const payloadSchema = z.object({
   credentialId: idSchema,
@@ -22,6 +23,7 @@ function reissueCredential(
   { credentialId, passcode, facePhotoRef }: z.output<typeof payloadSchema>,
   now: Timestamp,
 ): RecordChanges {
+  assertNotExpired(failedCredential, now);
   const credential: Credential = {
     ...scheduleDoorCall(failedCredential, now),
     state: 'pending',

@@ -1,5 +1,6 @@
 import { addDays, addSeconds, getCalendarDate, getStartOfDay } from '../calendar';
 import type { CalendarDate, Credential, Timestamp } from '../entities';
+import { DomainError } from '../errors';
 import type { LeaseDates } from '../tenancies/leaseTerm';
 
 export type Validity = Pick<Credential, 'validFrom' | 'validTo'>;
@@ -27,6 +28,12 @@ export function getValidityDates({ validFrom, validTo }: Validity, timeZone: str
 
 export function isExpired({ validTo }: Validity, now: Timestamp): boolean {
   return validTo <= now;
+}
+
+export function assertNotExpired(validity: Validity, now: Timestamp): void {
+  if (isExpired(validity, now)) {
+    throw new DomainError('validity_expired', `validTo ${validity.validTo} is not later than now, ${now}`);
+  }
 }
 
 export function findEndDateOverrideError(endDateOverride: CalendarDate, { startDate, endDate }: LeaseDates) {
