@@ -7,6 +7,7 @@ import { saveJpeg } from '@/services/device/saveJpeg';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentFiles, browserKeyValueStorage, browserSecureStorage } from './browserStorage';
+import { BrowserTimePicker } from './BrowserTimePicker';
 
 async function fetchBytes(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
@@ -27,6 +28,7 @@ export function createBrowserServices(): DeviceServices {
     cryptography: expoCryptography,
     documentFiles: browserDocumentFiles,
     DatePicker: BrowserDatePicker,
+    TimePicker: BrowserTimePicker,
     subscribeToReconnect(listener) {
       window.addEventListener('online', listener);
       return () => window.removeEventListener('online', listener);
@@ -44,6 +46,7 @@ export function createBrowserServices(): DeviceServices {
       return asset ? { name: asset.name, byteCount: asset.size ?? 0, readBytes: () => fetchBytes(asset.uri) } : null;
     },
     encodeJpeg: async (uri, options) => fetchBytes(await saveJpeg(uri, options)),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     callPhone: async (phone) => window.alert(`A phone would call ${phone}.`),
     openSettings: async () => window.alert('A phone would open Settings. Use the site settings of this browser.'),
   };

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { AccessScreen as default } from '@/features/credentials/list/AccessScreen';

@@ -15,7 +15,9 @@ import { useAppSelector } from '@/redux/hooks';
 import { selectRejection } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
 
+import { getCredentialRoute, getEnrolmentRoute } from './credentialRoutes';
 import { PasscodeCard } from './PasscodeCard';
+import { useVoidReasons } from './useVoidReasons';
 
 export interface RevealedPasscodes {
   /** The outbox item that carries the passcodes to the server. */
@@ -24,15 +26,21 @@ export interface RevealedPasscodes {
   /** When the passcodes work, as text. */
   period: string;
   passcodes: { credentialId: string; holderName: string; passcode: string }[];
+  /** The fingerprints of the same edit, whose enrolment follows the last passcode. */
+  fingerprintIds?: string[];
 }
 
 /** Shows new passcodes once. The flow holds them in component state, so they reach no route parameter. */
-export function PasscodeReveal({ title, itemId, roomId, period, passcodes }: RevealedPasscodes & { title: string }) {
+export function PasscodeReveal(props: RevealedPasscodes & { title: string }) {
+  const { title, itemId, roomId, period, passcodes, fingerprintIds = [] } = props;
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const location = useRoomLocation(roomId);
   const entry = passcodes[index];
-  const credential = useRoomRecords('credentials', roomId).find(({ id }) => id === entry?.credentialId);
+  const credentials = useRoomRecords('credentials', roomId).filter(({ id }) =>
+    passcodes.some(({ credentialId }) => credentialId === id),
+  );
+  const voidReasons = useVoidReasons(credentials);
   const rejection = useAppSelector((state) => selectRejection(state, itemId));
   const isOnline = useAppSelector((state) => state.syncStatus.connection === 'online');
   const leaveGuard = useLeaveGuard({
@@ -46,15 +54,16 @@ export function PasscodeReveal({ title, itemId, roomId, period, passcodes }: Rev
   });
   if (!entry) return null;
 
-  const { holderName: name, passcode } = entry;
+  const { credentialId, holderName: name, passcode } = entry;
+  const credential = credentials.find(({ id }) => id === credentialId);
   const room = location && formatRoomAddress(location);
-  const failure =
-    credential?.state === 'failed' && credential.lastError && t(`credentials.errors.${credential.lastError}`);
-  const voidReason = rejection ? translateRejection(t, rejection) : failure;
+  const voidReason = rejection ? translateRejection(t, rejection) : voidReasons[credentialId];
+  const isEnrolmentNext = fingerprintIds.length > 0 && !rejection;
 
   function finishFlow(): void {
     leaveGuard.allowLeaving();
     if (rejection) router.replace('/sync');
+    else if (isEnrolmentNext) router.replace(getEnrolmentRoute(fingerprintIds));
     else closeScreen();
   }
 
@@ -72,7 +81,11 @@ export function PasscodeReveal({ title, itemId, roomId, period, passcodes }: Rev
           {index < passcodes.length - 1 && !rejection ? (
             <Button label={t('credentials.nextPasscode')} isFlexible onPress={() => setIndex(index + 1)} />
           ) : (
-            <Button label={t('common.done')} isFlexible onPress={finishFlow} />
+            <Button
+              label={isEnrolmentNext ? t('access.actions.enrol') : t('common.done')}
+              isFlexible
+              onPress={finishFlow}
+            />
           )}
         </>
       }
@@ -91,9 +104,17 @@ export function PasscodeReveal({ title, itemId, roomId, period, passcodes }: Rev
         passcode={passcode}
         period={period}
         shareMessage={t('credentials.shareMessage', { name, room, passcode, period })}
-        credential={credential}
+        credential={voidReason ? undefined : credential}
         isVoid={Boolean(voidReason)}
       />
+      {credential?.state === 'failed' && (
+        <Button
+          label={t('access.actions.retryPasscode')}
+          icon="refresh"
+          variant="outline"
+          onPress={() => router.push(getCredentialRoute(credentialId, 'retryPasscode'))}
+        />
+      )}
       {credential?.isQueued && !isOnline && (
         <Banner tone="warning" icon="cloud-offline" title={t('sync.passcodeWaits')} />
       )}

@@ -11,8 +11,7 @@ import { RecordList } from '@/components/RecordList';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
 
-import { CredentialBadge } from './CredentialBadge';
-import { CREDENTIAL_ICONS } from './credentialStatus';
+import { AccessRow } from './list/AccessRow';
 import { type UnconfirmedRemoval, useUnconfirmedRemovals } from './useUnconfirmedRemovals';
 
 function RemovalRow({ removal }: { removal: UnconfirmedRemoval }) {
@@ -22,15 +21,7 @@ function RemovalRow({ removal }: { removal: UnconfirmedRemoval }) {
   const address = location && formatRoomAddress(location);
   switch (removal.kind) {
     case 'credential':
-      return (
-        <ListRow
-          title={removal.credential.holderName}
-          details={[address, t('credentials.unconfirmed')]}
-          leading={<IconTile icon={CREDENTIAL_ICONS[removal.credential.type]} tone="danger" />}
-          trailing={<CredentialBadge credential={removal.credential} />}
-          onPress={() => router.push(`/room/${removal.credential.roomId}`)}
-        />
-      );
+      return <AccessRow credential={removal.credential} scope="organisation" />;
     case 'rejectedEdit':
       return (
         <ListRow

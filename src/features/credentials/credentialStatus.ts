@@ -27,3 +27,17 @@ export function getCredentialStatus(credential: CachedRecord<'credentials'>, now
   if (credential.isQueued) return 'queued';
   return credential.state === 'active' && isExpired(credential, now) ? 'expired' : credential.state;
 }
+
+const TYPE_TONES: Record<CredentialType, Tone> = { passcode: 'info', fingerprint: 'progress', face: 'success' };
+
+/** The tone of the credential's icon: that of its type, unless its status is an alarm or it is not in effect. */
+export function getIconTone(credential: CachedRecord<'credentials'>, now: Timestamp): Tone {
+  const statusTone = CREDENTIAL_TONES[getCredentialStatus(credential, now)];
+  return statusTone === 'danger' || statusTone === 'neutral' ? statusTone : TYPE_TONES[credential.type];
+}
+
+/** True for a revoked credential and a finished visit. A tenant's expired one works again after a renewal. */
+export function isHistorical(credential: CachedRecord<'credentials'>, now: Timestamp): boolean {
+  const status = getCredentialStatus(credential, now);
+  return status === 'revoked' || (status === 'expired' && credential.tenancyId === null);
+}

@@ -31,6 +31,7 @@ export const checkIn = defineStrings({
     tenant: 'Tenant',
     occupant: 'Occupant {{position}}',
     occupantName: 'Name of occupant {{position}}',
+    occupantNamePlaceholder: 'Optional for a passcode',
     lease: 'Lease',
   },
   zh: {
@@ -63,6 +64,7 @@ export const checkIn = defineStrings({
     tenant: '承租人',
     occupant: '入住人 {{position}}',
     occupantName: '入住人 {{position}} 的姓名',
+    occupantNamePlaceholder: '仅用密码时可不填',
     lease: '租期',
   },
 });

@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const credentials = defineStrings({
   en: {
     title: 'Door access',
-    none: 'No door access has been issued.',
+    none: 'Nobody has door access from Lintel.',
     types: { passcode: 'Passcode', fingerprint: 'Fingerprint', face: 'Face' },
     status: {
       queued: 'Queued',
@@ -24,7 +24,11 @@ export const credentials = defineStrings({
       timeout: 'The door did not answer',
       enrolment_timeout: 'No finger was recorded within 30 minutes',
     },
+    visitorPasscode: 'Visitor passcode',
     until: 'until {{date}}',
+    minutesLeft: '{{minutes}} min left',
+    needsReset: 'Someone else has seen this passcode',
+    validityUnconfirmed: 'The door has not confirmed the new dates',
     unconfirmed: 'The door has not confirmed',
     removedByHand: 'Recorded as removed by hand',
     passcodeOf: '{{name}}’s passcode',
@@ -33,6 +37,7 @@ export const credentials = defineStrings({
     position: 'Passcode {{position}} of {{total}}',
     nextPasscode: 'Next passcode',
     willNotWork: 'This passcode will not work',
+    revokedSince: 'It has been revoked',
     shareMessage:
       'Hello {{name}}, your door passcode for {{room}} is {{passcode}}. It works {{period}}. Please keep it to yourself.',
     leaveTitle: 'Leave this passcode?',
@@ -51,7 +56,7 @@ export const credentials = defineStrings({
   },
   zh: {
     title: '门禁',
-    none: '尚未下发门禁。',
+    none: '暂无门禁。',
     types: { passcode: '开门密码', fingerprint: '指纹', face: '人脸' },
     status: {
       queued: '待同步',
@@ -72,7 +77,11 @@ export const credentials = defineStrings({
       timeout: '门锁没有响应',
       enrolment_timeout: '30 分钟内未录入指纹',
     },
+    visitorPasscode: '访客密码',
     until: '至 {{date}}',
+    minutesLeft: '剩余 {{minutes}} 分钟',
+    needsReset: '此密码已被他人看到',
+    validityUnconfirmed: '门锁尚未确认新的有效期',
     unconfirmed: '门锁尚未确认',
     removedByHand: '已登记为手动移除',
     passcodeOf: '{{name}}的开门密码',
@@ -81,6 +90,7 @@ export const credentials = defineStrings({
     position: '第 {{position}} 个，共 {{total}} 个',
     nextPasscode: '下一个密码',
     willNotWork: '此密码不会生效',
+    revokedSince: '此密码已被收回',
     shareMessage: '{{name}}您好，{{room}} 的开门密码是 {{passcode}}，有效期 {{period}}。请勿告诉他人。',
     leaveTitle: '离开此页面？',
     leaveMessage: '密码不会再次显示。管理员可以重置以获得新密码。',

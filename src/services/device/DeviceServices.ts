@@ -10,6 +10,14 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export interface TimePickerProps {
+  title: string;
+  /** A wall-clock time as `HH:mm`. */
+  value: string;
+  onSelect: (time: string) => void;
+  onDismiss: () => void;
+}
+
 export interface ImageFile {
   uri: string;
   width: number;
@@ -41,6 +49,8 @@ export interface DeviceServices extends StorageServices {
   apiBaseUrl: string;
   /** Opens when it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Opens when it is mounted. */
+  TimePicker: ComponentType<TimePickerProps>;
   /** Returns the function that unsubscribes. */
   subscribeToReconnect: (listener: () => void) => () => void;
   copyText: (text: string) => Promise<void>;
@@ -50,6 +60,8 @@ export interface DeviceServices extends StorageServices {
   pickDocument: () => Promise<PickedDocument | null>;
   /** Encodes the image again, upright and without its metadata. */
   encodeJpeg: (uri: string, options: JpegOptions) => Promise<Uint8Array>;
+  /** Deletes a file that the camera or a picker left in the cache directory. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
   callPhone: (phone: string) => Promise<void>;
   openSettings: () => Promise<void>;
 }

@@ -12,6 +12,7 @@ import { expoCryptography } from './expoCryptography';
 import { getApiBaseUrl } from './getApiBaseUrl';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDocumentFiles } from './nativeDocumentFiles';
+import { NativeTimePicker } from './NativeTimePicker';
 import { saveJpeg } from './saveJpeg';
 
 export function createNativeServices(): DeviceServices {
@@ -26,6 +27,7 @@ export function createNativeServices(): DeviceServices {
     cryptography: expoCryptography,
     documentFiles: nativeDocumentFiles,
     DatePicker: NativeDatePicker,
+    TimePicker: NativeTimePicker,
     subscribeToReconnect: (listener) =>
       addNetworkListener(({ isConnected }) => {
         if (isConnected) listener();
@@ -54,6 +56,7 @@ export function createNativeServices(): DeviceServices {
       file.delete();
       return bytes;
     },
+    deleteTemporaryFile: async (uri) => new File(uri).delete(),
     callPhone: (phone) => Linking.openURL(`tel:${phone}`),
     openSettings: () => Linking.openSettings(),
   };

@@ -2,6 +2,7 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { DeviceContext } from '@/hooks/useDevice';
 import { NativeDatePicker } from '@/services/device/NativeDatePicker';
+import { NativeTimePicker } from '@/services/device/NativeTimePicker';
 import { storeSession } from '@/services/sessionStorage';
 
 import { createMemoryStorage } from '../createMemoryStorage';
@@ -14,6 +15,7 @@ function createTestDevice(apiBaseUrl, reconnectListeners) {
     ...createMemoryStorage(),
     apiBaseUrl,
     DatePicker: NativeDatePicker,
+    TimePicker: NativeTimePicker,
     subscribeToReconnect(listener) {
       reconnectListeners.add(listener);
       return () => reconnectListeners.delete(listener);
@@ -23,6 +25,7 @@ function createTestDevice(apiBaseUrl, reconnectListeners) {
     shareFile: createAction(),
     pickDocument: createAction(),
     encodeJpeg: createAction(),
+    deleteTemporaryFile: createAction(),
     callPhone: createAction(),
     openSettings: createAction(),
   };

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { Card, RowCard } from '@/components/Card';
-import { ChoiceTile } from '@/components/ChoiceTile';
 import { TextField } from '@/components/form/TextField';
 import { InfoRow } from '@/components/InfoRow';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { CREDENTIAL_ICONS } from '../../credentials/credentialStatus';
+import { type AccessChoice, removeChoice } from '../../credentials/issue/accessChoice';
+import { AccessChoices } from '../../credentials/issue/AccessChoices';
 import type { LeaseFields, TenantFields } from '../tenancyFormSchemas';
 import type { OccupantAccess } from './useOccupantAccess';
 
@@ -27,7 +27,13 @@ function OccupantCard({ access: { form }, index, tenantName }: OccupantCardProps
   const position = index + 1;
   const role = index === 0 ? t('checkIn.tenant') : t('checkIn.occupant', { position });
   const name = index === 0 ? tenantName : occupant.name.trim() || role;
-  const label = t('credentials.types.passcode');
+
+  function setChoices(choices: AccessChoice[]): void {
+    form.setValue(`occupants.${index}.choices`, choices);
+    // Whether the name is required depends on the choices. Confirm validates it again.
+    form.clearErrors(`occupants.${index}.name`);
+  }
+
   return (
     <Card>
       <Row gap="md">
@@ -48,22 +54,18 @@ function OccupantCard({ access: { form }, index, tenantName }: OccupantCardProps
           control={form.control}
           name={`occupants.${index}.name`}
           label={t('checkIn.occupantName', { position })}
-          placeholder={t('common.optional')}
+          placeholder={t('checkIn.occupantNamePlaceholder')}
           autoComplete="off"
           autoCapitalize="words"
           isLast
         />
       )}
-      <Row gap="sm">
-        <ChoiceTile
-          role="checkbox"
-          icon={CREDENTIAL_ICONS.passcode}
-          label={label}
-          accessibleName={`${label}, ${name}`}
-          isSelected={occupant.hasPasscode}
-          onPress={() => form.setValue(`occupants.${index}.hasPasscode`, !occupant.hasPasscode)}
-        />
-      </Row>
+      <AccessChoices
+        holderName={name}
+        choices={occupant.choices}
+        onSelect={(choice) => setChoices([...removeChoice(occupant.choices, choice.type), choice])}
+        onDeselect={(type) => setChoices(removeChoice(occupant.choices, type))}
+      />
     </Card>
   );
 }

@@ -1,14 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/providers/ToastProvider';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
 import { closeScreen } from '@/services/navigation';
 
-import { PasscodeReveal, type RevealedPasscodes } from '../../credentials/PasscodeReveal';
+import { useShowIssuedAccess } from '../../credentials/issue/useShowIssuedAccess';
+import { PasscodeReveal } from '../../credentials/PasscodeReveal';
 import { RoomPicker } from '../../rooms/RoomPicker';
 import { CheckInForm } from './CheckInForm';
 import type { CheckInPayload } from './useCheckInForms';
@@ -21,22 +20,21 @@ function selectRoom(roomId: string): void {
 export function CheckInScreen() {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const showToast = useToast();
   const submitEdit = useSubmitEdit();
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();
   const room = useRetainedRecord('rooms', roomId);
   const rejectedItem = useRejectedItem('checkInTenant');
-  const [revealed, setRevealed] = useState<RevealedPasscodes | null>(null);
+  const { revealed, showIssuedAccess } = useShowIssuedAccess();
 
   async function checkInTenant(payload: CheckInPayload): Promise<void> {
     const { itemId } = await submitEdit({ op: 'checkInTenant', payload }, rejectedItem?.id);
-    const passcodes = payload.credentials.filter((request) => request.type === 'passcode');
-    if (passcodes.length > 0) {
-      setRevealed({ itemId, roomId: payload.roomId, period: formatDateRange(payload), passcodes });
-    } else {
-      showToast(t('checkIn.checkedIn', { name: payload.tenant.name }));
-      closeScreen();
-    }
+    showIssuedAccess({
+      itemId,
+      roomId: payload.roomId,
+      period: formatDateRange(payload),
+      requests: payload.credentials,
+      toastMessage: t('checkIn.checkedIn', { name: payload.tenant.name }),
+    });
   }
 
   if (revealed) return <PasscodeReveal title={t('checkIn.done')} {...revealed} />;

@@ -1,56 +1,53 @@
-import {
-  type CredentialRequest,
-  generatePasscode,
-  LIMITS,
-  type OperationPayload,
-  shortTextSchema,
-} from '@lintel/domain';
+import { type CredentialRequest, type OperationPayload, reportCode, shortTextSchema } from '@lintel/domain';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useZodForm } from '@/components/form/useZodForm';
 import { useDevice } from '@/hooks/useDevice';
 
+import { useFacePhotoCleanup } from '../../credentials/biometrics/useFacePhotoCleanup';
+import { accessChoiceSchema, buildRequest, listPhotoIds } from '../../credentials/issue/accessChoice';
 import type { TenantFields } from '../tenancyFormSchemas';
+import { groupRequestsByOccupant, restoreOccupants } from './restoreOccupants';
 
-type CheckInPayload = OperationPayload<'checkInTenant'>;
-
-const formSchema = z.object({
-  occupants: z.array(
-    z.object({ name: shortTextSchema, hasPasscode: z.boolean(), credentialId: z.string().optional() }),
-  ),
-});
-
-/** An entry for every possible occupant, so that lowering and raising the headcount loses nothing. */
-function buildInitialOccupants(payload: CheckInPayload | undefined) {
-  const requests = payload?.credentials ?? [];
-  const tenantHasRequest = requests[0]?.holderName === payload?.tenant.name;
-  const requestsByOccupant = tenantHasRequest ? requests : [undefined, ...requests];
-  return Array.from({ length: LIMITS.occupants }, (_value, index) => {
-    const request = requestsByOccupant[index];
-    return {
-      name: request?.holderName ?? '',
-      hasPasscode: !payload || request !== undefined,
-      credentialId: request?.credentialId,
-    };
+/** A record of consent must name the person who gave it. */
+const occupantSchema = z
+  .object({ name: shortTextSchema, choices: z.array(accessChoiceSchema) })
+  .refine(({ name, choices }) => name !== '' || choices.every(({ type }) => type === 'passcode'), {
+    path: ['name'],
+    ...reportCode('required'),
   });
-}
 
-/** The state of the access step. `rejectedPayload` restores the input of a rejected check-in. */
-export function useOccupantAccess(rejectedPayload: CheckInPayload | undefined) {
+const formSchema = z.object({ occupants: z.array(occupantSchema) });
+
+/** The state of the access step. `rejectedPayload` restores the input and the ids of a rejected check-in. */
+export function useOccupantAccess(rejectedPayload: OperationPayload<'checkInTenant'> | undefined) {
   const { t } = useTranslation();
   const { createId, getRandomBytes } = useDevice().cryptography;
-  const form = useZodForm(formSchema, { occupants: buildInitialOccupants(rejectedPayload) });
+  const rejectedRequests = rejectedPayload && groupRequestsByOccupant(rejectedPayload);
+  const form = useZodForm(formSchema, { occupants: restoreOccupants(rejectedRequests) });
+  const photoIds = useWatch({
+    control: form.control,
+    name: 'occupants',
+    compute: (occupants) => occupants.flatMap(({ choices }) => listPhotoIds(choices)),
+  });
+  useFacePhotoCleanup(photoIds);
 
   /** Generates the passcodes. Resolves to null, with the errors shown, when the step is invalid. */
   async function buildRequests(tenant: TenantFields): Promise<CredentialRequest[] | null> {
-    if (!(await form.trigger())) return null;
-    const occupants = formSchema.parse(form.getValues()).occupants.slice(0, tenant.occupants);
-    return occupants.flatMap(({ name, hasPasscode, credentialId = createId() }, index) => {
-      const holderName = index === 0 ? tenant.name : name || t('checkIn.occupant', { position: index + 1 });
-      return hasPasscode
-        ? [{ credentialId, holderName, type: 'passcode', passcode: generatePasscode(getRandomBytes) }]
-        : [];
+    const occupants = form.getValues('occupants').slice(0, tenant.occupants);
+    // The name of the occupant at index 0 comes from the tenant step.
+    const nameFields = occupants.map((_occupant, index) => `occupants.${index}.name` as const).slice(1);
+    if (nameFields.length > 0 && !(await form.trigger(nameFields, { shouldFocus: true }))) return null;
+
+    return occupants.flatMap(({ name, choices }, index) => {
+      const holderName = index === 0 ? tenant.name : name.trim() || t('checkIn.occupant', { position: index + 1 });
+      return choices.map((choice) => {
+        const rejectedRequest = rejectedRequests?.[index]?.find(({ type }) => type === choice.type);
+        const credentialId = rejectedRequest?.credentialId ?? createId();
+        return buildRequest(choice, { credentialId, holderName }, getRandomBytes);
+      });
     });
   }
 

@@ -1,0 +1,1 @@
+export { EnrolmentScreen as default } from '@/features/credentials/enrolment/EnrolmentScreen';

@@ -1,0 +1,1 @@
+export { RoomAccessScreen as default } from '@/features/credentials/list/RoomAccessScreen';

@@ -1,0 +1,1 @@
+export { IssueCredentialScreen as default } from '@/features/credentials/issue/IssueCredentialScreen';

@@ -1,0 +1,1 @@
+export { VisitorPasscodeScreen as default } from '@/features/credentials/issue/VisitorPasscodeScreen';

@@ -1,0 +1,59 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { useTheme } from '@/theme';
+
+interface SystemPickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  initialValue: Date;
+  onSelect: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+/** On Android the picker is a system dialog with its own buttons. */
+function AndroidPicker({ mode, initialValue, onSelect, onDismiss }: SystemPickerProps) {
+  const { t } = useTranslation();
+  return (
+    <DateTimePicker
+      mode={mode}
+      is24Hour
+      value={initialValue}
+      positiveButton={{ label: t('common.done') }}
+      negativeButton={{ label: t('common.cancel') }}
+      onValueChange={(_event, value) => onSelect(value)}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+/** On iOS the picker is a view, which reports every change. */
+function IosPicker({ mode, title, initialValue, onSelect, onDismiss }: SystemPickerProps) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const [selectedValue, setSelectedValue] = useState(initialValue);
+  return (
+    <Sheet title={title} onClose={onDismiss}>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={selectedValue}
+        locale={t('formats.locale')}
+        accentColor={colors.primary}
+        themeVariant={isDark ? 'dark' : 'light'}
+        style={styles.picker}
+        onValueChange={(_event, value) => setSelectedValue(value)}
+      />
+      <Button label={t('common.done')} onPress={() => onSelect(selectedValue)} />
+    </Sheet>
+  );
+}
+
+/** The platform's date or time picker. It works in the phone's time zone. */
+export const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
