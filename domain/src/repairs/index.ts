@@ -7,6 +7,7 @@ import { addRepairPhotos } from './ticketPhotos';
 export { createTenantTicket, type TicketFields, ticketFieldsSchema } from './createRepairTicket';
 export { summarizeTicket } from './describeTicket';
 export { canWorkInCommunity, NOTIFICATIONS_PER_EDIT } from './notifications';
+export { REPAIR_PHOTO_LONG_SIDE_PIXELS } from './ticketPhotos';
 export { canTransitionTicket, changeTicketStatus, hasWorkNote, isTicketOpen } from './ticketStatus';
 
 export const REPAIR_OPERATIONS = {

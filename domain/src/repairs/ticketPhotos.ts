@@ -9,6 +9,9 @@ import { defineOperation, type RecordChanges } from '../operations/defineOperati
 import { getRecord } from '../operations/recordReader';
 import { describeTicket } from './describeTicket';
 
+/** The size to which the phone, and the server for a tenant's upload, scale a photo down. */
+export const REPAIR_PHOTO_LONG_SIDE_PIXELS = 1600;
+
 /** Adds the photos that the ticket does not have yet. */
 export function attachTicketPhotos(
   ticket: RepairTicket,
