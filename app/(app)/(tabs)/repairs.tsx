@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { RepairsScreen as default } from '@/features/repairs/list/RepairsScreen';

@@ -9,3 +9,12 @@ export async function uploadPhoto(client: ApiClient, photoId: string, bytes: Uin
   });
   if (status !== 204) throw new ConnectionError(`the ${status} response does not confirm photo ${photoId}`);
 }
+
+/** The request that an image view makes for a repair photo. */
+export function getPhotoSource(client: ApiClient, photoId: string) {
+  const { Authorization } = client.defaults.headers;
+  return {
+    uri: client.getUri({ url: `/photos/${photoId}` }),
+    headers: typeof Authorization === 'string' ? { Authorization } : undefined,
+  };
+}

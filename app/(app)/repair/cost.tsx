@@ -1,0 +1,1 @@
+export { RepairCostScreen as default } from '@/features/repairs/forms/RepairCostScreen';

@@ -1,0 +1,1 @@
+export { RepairLinkScreen as default } from '@/features/repairs/link/RepairLinkScreen';

@@ -1,0 +1,1 @@
+export { RepairNoteScreen as default } from '@/features/repairs/forms/RepairNoteScreen';

@@ -1,0 +1,40 @@
+import { formatMoney, isTicketOpen, type RepairTicket } from '@lintel/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/Card';
+import { InfoRow } from '@/components/InfoRow';
+
+import { useMemberName } from '../useMemberName';
+import { AssigneeSheet } from './AssigneeSheet';
+
+export function RepairFacts({ ticket }: { ticket: RepairTicket }) {
+  const { t } = useTranslation();
+  const assigneeName = useMemberName(ticket.assigneeId);
+  const [isAssigning, setIsAssigning] = useState(false);
+  const { id: ticketId, cost, source, reportedBy } = ticket;
+  const canAssign = isTicketOpen(ticket);
+
+  return (
+    <>
+      <RowCard>
+        <InfoRow
+          label={t('repairs.field.assignee')}
+          value={assigneeName ?? (canAssign ? t('repairs.assign') : t('repairs.unassigned'))}
+          onPress={canAssign ? () => setIsAssigning(true) : undefined}
+        />
+        <InfoRow
+          label={t('repairs.field.cost')}
+          value={cost === null ? t('repairs.noCost') : formatMoney(cost)}
+          onPress={() => router.push({ pathname: '/repair/cost', params: { ticketId } })}
+        />
+        <InfoRow
+          label={t('repairs.field.reportedBy')}
+          value={source === 'tenant_channel' ? t('repairs.viaTenantLink', { name: reportedBy }) : reportedBy}
+        />
+      </RowCard>
+      {isAssigning && <AssigneeSheet ticket={ticket} onClose={() => setIsAssigning(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { isTicketOpen } from '@lintel/domain';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CommunitySelector } from '@/components/CommunitySelector';
+import { EmptyState, NoResults } from '@/components/EmptyState';
+import { FloatingButton } from '@/components/FloatingButton';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { RecordList } from '@/components/RecordList';
+import { SearchBar } from '@/components/SearchBar';
+import { SyncBanner } from '@/components/SyncBanner';
+import { useFilteredTable } from '@/hooks/useRecords';
+import { useAppSelector } from '@/redux/hooks';
+import { selectCommunities } from '@/redux/selectors';
+
+import { NoCommunities } from '../../communities/NoCommunities';
+import { compareTickets } from '../compareTickets';
+import { RepairCard } from './RepairCard';
+import { RepairFilterChips } from './RepairFilterChips';
+import { useMatchingTickets } from './useMatchingTickets';
+import { useRepairFilters } from './useRepairFilters';
+
+export function RepairsScreen() {
+  const { t } = useTranslation();
+  const { filters, updateFilters } = useRepairFilters();
+  const hasCommunities = useAppSelector(selectCommunities).length > 0;
+  const allTickets = useFilteredTable('repairTickets');
+  const tickets = useMatchingTickets(allTickets, filters);
+  const unfinishedCount = useMemo(() => allTickets.filter(isTicketOpen).length, [allTickets]);
+
+  function renderEmptyState() {
+    if (!hasCommunities) return <NoCommunities />;
+    if (allTickets.length === 0) {
+      return <EmptyState icon="construct" title={t('repairs.empty')} message={t('repairs.emptyMessage')} />;
+    }
+    if (filters.status !== 'unfinished' || unfinishedCount > 0) return <NoResults />;
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title={t('repairs.allDone')}
+        message={t('repairs.allDoneMessage')}
+      >
+        <Button label={t('repairs.showAll')} variant="outline" onPress={() => updateFilters({ status: null })} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('repairs.title')} trailing={<CommunitySelector />}>
+        <SearchBar
+          placeholder={t('repairs.search')}
+          value={filters.query}
+          onChangeText={(query) => updateFilters({ query })}
+        />
+      </TabHeader>
+      <RecordList
+        variant="cards"
+        items={tickets}
+        compareItems={compareTickets}
+        renderItem={(ticket) => <RepairCard ticket={ticket} />}
+        header={
+          <>
+            <SyncBanner />
+            {allTickets.length > 0 && (
+              <RepairFilterChips filters={filters} unfinishedCount={unfinishedCount} onChange={updateFilters} />
+            )}
+          </>
+        }
+        emptyState={renderEmptyState()}
+        hasFloatingButton={hasCommunities}
+      />
+      {hasCommunities && <FloatingButton label={t('repairs.new')} onPress={() => router.push('/repair/new')} />}
+    </Screen>
+  );
+}
