@@ -1,5 +1,7 @@
 import { type Migration, Migrator, sql } from 'kysely';
 
+import { describeError } from '../http/sendError';
+import { StartupError } from '../StartupError';
 import type { Database } from './connectDatabase';
 import { ACCOUNTS_SQL } from './migrations/001_accounts';
 import { PROPERTIES_SQL } from './migrations/002_properties';
@@ -30,5 +32,5 @@ const MIGRATIONS = {
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('database migration failed', { cause: error });
+  if (error) throw new StartupError(`Cannot migrate the database (${describeError(error).message}).`);
 }
