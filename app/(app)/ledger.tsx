@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { LedgerScreen as default } from '@/features/ledger/LedgerScreen';

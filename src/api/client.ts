@@ -1,11 +1,17 @@
 import { isErrorCode } from '@lintel/domain';
-import { type AxiosError, type AxiosInstance, type AxiosResponse, create as createAxiosClient } from 'axios';
+import {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  create as createAxiosClient,
+  type ResponseType,
+} from 'axios';
 import { z } from 'zod';
 
 import { ApiError, ConnectionError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** For photos, workbooks and sync pages, which can be large for a slow connection. */
+/** For photos and sync pages, which can be large for a slow connection. */
 export const TRANSFER_TIMEOUT_MS = 60_000;
 
 const errorBodySchema = z.looseObject({ errorCode: z.string(), message: z.string() });
@@ -20,8 +26,18 @@ function assertApiResponse(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
+/** A request for bytes gets its error as bytes too. Returns null when they are not JSON. */
+function decodeErrorBody(data: unknown, responseType?: ResponseType): unknown {
+  if (responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(data as ArrayBuffer)));
+  } catch {
+    return null;
+  }
+}
+
 function throwRequestError(error: AxiosError): never {
-  const body = errorBodySchema.safeParse(error.response?.data).data;
+  const body = errorBodySchema.safeParse(decodeErrorBody(error.response?.data, error.config?.responseType)).data;
   if (!error.response || !body) throw new ConnectionError(error.message);
   // A newer server can use a code that this version of the app does not know.
   const errorCode = isErrorCode(body.errorCode) ? body.errorCode : 'invalid_request';

@@ -1,5 +1,6 @@
 // Ledger workbooks for tests and benchmarks. A test overrides only the cells that it is about.
-import writeXlsxFile from 'write-excel-file/node';
+// The `node` entry of write-excel-file needs ES modules, which Jest does not load.
+import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import { ID_NUMBER } from './payloads';
 
@@ -51,9 +52,9 @@ export function buildSheetData(rows) {
 }
 
 /** `dataBySheetName` holds rows of cells as write-excel-file takes them. */
-export function buildWorkbookFromSheets(dataBySheetName): Promise<Buffer> {
+export async function buildWorkbookFromSheets(dataBySheetName): Promise<Buffer> {
   const sheets = Object.entries(dataBySheetName).map(([sheet, data]) => ({ sheet, data, dateFormat: 'yyyy-mm-dd' }));
-  return writeXlsxFile(sheets).toBuffer();
+  return Buffer.from(await writeXlsxFile(sheets).toArrayBuffer());
 }
 
 /** The bytes of a workbook with one sheet. Each of `rows` maps headers to cells. */

@@ -60,14 +60,11 @@ export interface SkippedRow extends RowAddress {
 }
 
 /** What the manager should know about rows that are imported nevertheless. */
-export const LEDGER_WARNINGS = [
-  'derivedFloor',
-  'missingDeposit',
-  'incompleteTenant',
-  'wrongCheckCharacter',
-  'overdueLease',
-] as const;
-export type LedgerWarning = (typeof LEDGER_WARNINGS)[number];
+export interface LedgerWarning {
+  kind: 'derivedFloor' | 'missingDeposit' | 'incompleteTenant' | 'wrongCheckCharacter' | 'overdueLease';
+  rowCount: number;
+  firstRows: RowAddress[];
+}
 
 export interface BuildingAddition {
   communityName: string;
@@ -85,7 +82,7 @@ export interface LedgerReport {
   skippedRows: SkippedRow[];
   errorCount: number;
   errors: LedgerError[];
-  warningCounts: Partial<Record<LedgerWarning, number>>;
+  warnings: LedgerWarning[];
   sheetNames: string[];
   ignoredSheetNames: string[];
   ignoredHeaders: string[];

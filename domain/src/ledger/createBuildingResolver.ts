@@ -18,19 +18,26 @@ export interface ResolvedBuilding {
   isNewBuilding: boolean;
 }
 
+/** Ignores trailing punctuation, and the curly apostrophe that autocorrection puts in. */
+function getNameKey(name: string): string {
+  return getTextKey(name)
+    .replace(/[.,;。、]+$/, '')
+    .replace(/’/g, "'");
+}
+
 /** `杭州` and `杭州市` are one city. */
 function getCommunityKey({ name, city }: Pick<Community, 'name' | 'city'>): string {
-  return `${getTextKey(name)} ${getTextKey(city).replace(/市$/, '')}`;
+  return `${getNameKey(name)} ${getNameKey(city).replace(/市$/, '')}`;
 }
 
 function getBuildingKey({ communityId, name }: Pick<Building, 'communityId' | 'name'>): string {
-  return `${communityId} ${getTextKey(name)}`;
+  return `${communityId} ${getNameKey(name)}`;
 }
 
 /** Finds each entry's community and building by name, and creates those that do not exist. */
 export function createBuildingResolver(records: LedgerRecords, { member, now, createId }: ImportContext) {
   const communities = records.communities.filter(isNotDeleted);
-  const communitiesByName = groupRecords(communities, ({ name }) => getTextKey(name));
+  const communitiesByName = groupRecords(communities, ({ name }) => getNameKey(name));
   const communitiesByKey = groupRecords(communities, getCommunityKey);
   const buildingsByKey = groupRecords(records.buildings.filter(isNotDeleted), getBuildingKey);
   const newCommunities = new Set<Community>();
@@ -38,7 +45,7 @@ export function createBuildingResolver(records: LedgerRecords, { member, now, cr
 
   /** Two cities can each have a community of one name. A missing city, on either side, matches any city. */
   function findCommunities({ name, city }: LedgerEntry['community']): Community[] | undefined {
-    if (city === '') return communitiesByName.get(getTextKey(name));
+    if (city === '') return communitiesByName.get(getNameKey(name));
     return (
       communitiesByKey.get(getCommunityKey({ name, city })) ?? communitiesByKey.get(getCommunityKey({ name, city: '' }))
     );
@@ -53,7 +60,7 @@ export function createBuildingResolver(records: LedgerRecords, { member, now, cr
       createdAt: now,
       deletedAt: null,
     };
-    const nameKey = getTextKey(community.name);
+    const nameKey = getNameKey(community.name);
     communitiesByName.set(nameKey, [community, ...(communitiesByName.get(nameKey) ?? [])]);
     communitiesByKey.set(getCommunityKey(community), [community]);
     newCommunities.add(community);

@@ -32,7 +32,8 @@ function parseHeader(cells: SheetRow, address: RowAddress): Header | null {
     if (!cell) return;
     const value = cell.text.slice(0, MAX_LABEL_LENGTH);
     const column = findColumn(value);
-    if (!column) {
+    const isExtraNote = column === 'note' && header.columnIndexes.has(column);
+    if (!column || isExtraNote) {
       header.ignoredHeaders.push(value);
     } else if (header.columnIndexes.has(column)) {
       const columnLetter = getColumnLetter(columnIndex);

@@ -10,7 +10,7 @@ import { findCell, findLedgerRows, type LedgerRow, MAX_LABEL_LENGTH } from './fi
 import type { LedgerRecords } from './loadLedgerRecords';
 import { parseLedgerRow, type RowRefusal } from './parseLedgerRow';
 import type { Sheet } from './sheet';
-import { countWarnings, listBuildingAdditions } from './summarizeEntries';
+import { listBuildingAdditions, listWarnings } from './summarizeEntries';
 
 const LABEL_COLUMNS: LedgerColumn[] = ['community', 'building', 'room', 'tenantName'];
 
@@ -95,7 +95,7 @@ export function planLedgerImport(
       skippedRows: capList(skippedRows),
       errorCount: distinctErrors.length,
       errors: capList(distinctErrors),
-      warningCounts: countWarnings(plannedEntries, today),
+      warnings: listWarnings(plannedEntries, today),
       sheetNames,
       ignoredSheetNames: sheets
         .filter((sheet) => sheet.rows.length > 0 && !sheetNames.includes(sheet.name))

@@ -46,6 +46,15 @@ describe('cell values', () => {
     expect(cell.text).toBe('2027-01-09');
   });
 
+  it('does not attribute the formula of a sparkline to the last cell', async () => {
+    const rowsXml = '<row r="1"><c r="B1"><v>1</v></c></row><row r="2"><c r="A2"><v>1</v></c><c r="B2"/></row>';
+    const trailingXml = '<extLst><x14:sparkline><xm:f>A1:B1</xm:f></x14:sparkline></extLst>';
+
+    const [sheet] = await readWorkbook(buildRawWorkbook(rowsXml, { trailingXml }));
+
+    expect(sheet.rows[1][1]).toBeNull();
+  });
+
   it('marks a hidden sheet', async () => {
     const sheets = await readWorkbook(buildRawWorkbook('', { sheetState: 'hidden' }));
 

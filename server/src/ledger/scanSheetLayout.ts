@@ -52,13 +52,15 @@ export function scanSheetLayout(xml: Buffer): SheetLayout {
 
   visitXml(xml, {
     onElement(name, { r = '', t = '', ref = '' }) {
+      const isFirstInCell = elementName === 'c';
       elementName = name;
       if (name === 'row') {
         layout.declaredRowCount = Math.max(layout.declaredRowCount + 1, Number(r) || 0);
       } else if (name === 'c') {
         finishCell();
         cell = { address: r, type: t, hasFormula: false, valueText: '' };
-      } else if (name === 'f') {
+      } else if (name === 'f' && isFirstInCell) {
+        // Sparklines and conditional formats have `f` elements too, after the last cell.
         cell.hasFormula = true;
       } else if (name === 'v' || name === 'is') {
         recordValueExtent();
