@@ -4,13 +4,13 @@ import type { Cell, FileContent, Sheet } from 'write-excel-file/node';
 type OutputSheet = Sheet<FileContent>;
 export type Label = Record<Language, string>;
 
-export const TEXT_FORMAT = { type: String, format: '@' };
-export const DATE_FORMAT = { type: Date, format: 'yyyy-mm-dd' };
-export const AMOUNT_FORMAT = { type: Number, format: '#,##0.00' };
+export const TEXT_FORMAT = '@';
+export const DATE_FORMAT = 'yyyy-mm-dd';
+export const AMOUNT_FORMAT = '#,##0.00';
 
 /** The `@` format keeps `=1+1` from becoming a formula, and an ID from becoming a number, even after an edit. */
 export function buildTextCell(text: string | null | undefined): Cell {
-  return { ...TEXT_FORMAT, value: text ?? '' };
+  return text ? { type: String, format: TEXT_FORMAT, value: text } : null;
 }
 
 export function buildPhoneCell(phone: string | null | undefined): Cell {
@@ -18,7 +18,7 @@ export function buildPhoneCell(phone: string | null | undefined): Cell {
 }
 
 export function buildDateCell(date: CalendarDate | null | undefined): Cell {
-  return date ? { ...DATE_FORMAT, value: new Date(date) } : null;
+  return date ? { type: Date, format: DATE_FORMAT, value: new Date(date) } : null;
 }
 
 /** A cell has no time zone, so it holds the wall-clock time in `timeZone`. */
@@ -34,7 +34,7 @@ export function createTimeCellBuilder(timeZone: string): (timestamp: Timestamp |
 }
 
 export function buildAmountCell(amount: MinorUnits | null | undefined): Cell {
-  return typeof amount === 'number' ? { ...AMOUNT_FORMAT, value: amount / 100 } : null;
+  return typeof amount === 'number' ? { type: Number, format: AMOUNT_FORMAT, value: amount / 100 } : null;
 }
 
 export interface OutputColumn<Item> {

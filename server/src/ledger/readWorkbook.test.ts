@@ -107,6 +107,7 @@ it.each([
   ['a ZIP archive of another kind', zipSync({ 'word/document.xml': strToU8('<document/>') })],
   ['a truncated workbook', buildRawWorkbook('').subarray(0, 200)],
   ['a workbook with malformed XML', buildRawWorkbook('<row>')],
+  ['deeply nested XML', buildRawWorkbook('<a>'.repeat(101) + '</a>'.repeat(101))],
 ])('refuses %s as invalid', async (_name, bytes) => {
   await expect(readWorkbook(bytes)).rejects.toMatchObject({ errorCode: 'workbook_invalid' });
 });
