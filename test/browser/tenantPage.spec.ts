@@ -32,6 +32,9 @@ test('a report with a photo from the tenant page appears in the app', async ({ a
   await app.pressButton(strings.submit);
   await app.waitForText(strings.sentMessage);
   await app.checkScreen('tenant-page-sent');
+  await app.pressControl('link', strings.reportAnother);
+  await app.waitForText(strings.latestReport);
+  await app.checkScreen('tenant-page-returning');
 
   await app.open(tenancy.manager);
   await app.pressButton(t('notifications.bellUnread', { count: 1 }));

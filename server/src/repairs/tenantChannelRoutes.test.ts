@@ -109,6 +109,13 @@ describe('the page', () => {
     expect(text).toContain(`<h1>${expectedTitle}</h1>`);
   });
 
+  it('is refused after 120 requests from one address', async () => {
+    const { url } = await createLinkedTenancy();
+    for (let index = 0; index < 120; index++) await fetchPage(url);
+
+    expect((await fetchPage(url)).status).toBe(429);
+  });
+
   it('does not make the browser switch to HTTPS', async () => {
     const { headers } = await fetchPage((await createLinkedTenancy()).url);
 

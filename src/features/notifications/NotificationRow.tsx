@@ -1,10 +1,13 @@
 import { type InboxNotification, summarizeTicket } from '@lintel/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { RowContainer } from '@/components/ListRow';
+import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
+import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
@@ -24,18 +27,27 @@ export function NotificationRow({ notification, onPress }: { notification: Inbox
   const ticket = useRoomRecords('repairTickets', roomId).find(({ id }) => id === ticketId);
   const { icon, tone } = KIND_APPEARANCES[kind];
   const isUrgentAssignment = kind === 'urgent' && ticket?.assigneeId === memberId;
+  const textColor = readAt ? 'muted' : 'text';
 
   return (
-    <ListRow
-      title={isUrgentAssignment ? t('notifications.urgentAssigned') : t(`notifications.kind.${kind}`)}
-      titleColor={readAt ? 'muted' : 'text'}
-      details={[
-        ticket && summarizeTicket(ticket),
-        location && `${formatRoomLabel(location)} · ${formatAge(createdAt)}`,
-      ]}
-      leading={<IconTile icon={icon} tone={readAt ? 'neutral' : tone} />}
-      trailing={readAt ? undefined : <StatusBadge label={t('notifications.unread')} tone="info" />}
-      onPress={onPress}
-    />
+    <RowContainer onPress={onPress}>
+      <IconTile icon={icon} tone={readAt ? 'neutral' : tone} />
+      <Column isFlexible style={styles.text}>
+        <Row gap="sm">
+          <Text variant="strong" color={textColor} style={styles.title}>
+            {isUrgentAssignment ? t('notifications.urgentAssigned') : t(`notifications.kind.${kind}`)}
+          </Text>
+          {readAt === null && <StatusBadge label={t('notifications.unread')} tone="info" />}
+        </Row>
+        <Text variant="small" color={textColor} numberOfLines={1}>
+          {ticket && summarizeTicket(ticket)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {location && `${formatRoomLabel(location)} · ${formatAge(createdAt)}`}
+        </Text>
+      </Column>
+    </RowContainer>
   );
 }
+
+const styles = StyleSheet.create({ text: { gap: 2 }, title: { flex: 1 } });

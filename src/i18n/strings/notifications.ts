@@ -7,7 +7,7 @@ export const notifications = defineStrings({
     unreadCount: '{{count}} unread',
     unread: 'New',
     markAllRead: 'Mark all as read',
-    kind: { urgent: 'Urgent repair', assigned: 'Assigned to you', tenant_report: 'Report from a tenant' },
+    kind: { urgent: 'Urgent repair', assigned: 'Assigned to you', tenant_report: 'Tenant report' },
     urgentAssigned: 'Urgent repair for you',
     empty: 'No notifications',
     emptyMessage: 'Urgent repairs, repairs assigned to you and tenants’ reports will appear here.',

@@ -29,6 +29,7 @@ const en = {
   sent: 'Report sent',
   sentMessage: 'Open this link at any time to see how it is going.',
   reportAnother: 'Report something else',
+  latestReport: 'Latest report',
   reports: 'Your reports',
   noReports: 'Nothing yet. What you send appears here with its progress.',
   status: {
@@ -77,6 +78,7 @@ const zh: PageStrings = {
   sent: '报修已提交',
   sentMessage: '随时打开此链接即可查看进度。',
   reportAnother: '继续报修',
+  latestReport: '最近一次报修',
   reports: '我的报修',
   noReports: '还没有报修。提交后可在这里查看进度。',
   status: {

@@ -27,6 +27,7 @@ svg {
   flex: none; width: 24px; height: 24px; fill: none; stroke: currentColor;
   stroke-width: 1.7; stroke-linecap: round; stroke-linejoin: round;
 }
+a { color: inherit; text-decoration: none; }
 button, textarea { font: inherit; color: inherit; }
 h1 { margin-top: 12px; font-size: 28px; line-height: 1.3; }
 h2 { font-size: 16px; }
@@ -38,8 +39,7 @@ header {
 }
 header > div, main { max-width: 520px; margin: 0 auto; padding: 0 16px; }
 header a {
-  flex: none; padding: 10px 16px; border-radius: 999px; color: inherit; font-weight: 600;
-  text-decoration: none; background: rgba(255, 255, 255, 0.17);
+  flex: none; padding: 10px 16px; border-radius: 999px; font-weight: 600; background: rgba(255, 255, 255, 0.17);
 }
 main { margin-top: -32px; }
 footer { padding: 24px 16px 32px; text-align: center; }
@@ -54,8 +54,7 @@ footer { padding: 24px 16px 32px; text-align: center; }
 .notice h2 { font-size: 20px; }
 .notice p { font-size: 14px; color: var(--muted); }
 .notice a {
-  padding: 12px 24px; border: 1px solid var(--outline); border-radius: 999px;
-  color: inherit; font-weight: 600; text-decoration: none;
+  padding: 12px 24px; border: 1px solid var(--outline); border-radius: 999px; font-weight: 600;
 }
 .banner { padding: 12px 16px; border-radius: 16px; font-size: 14px; }
 .tile { flex: none; display: grid; place-items: center; width: 40px; height: 40px; border-radius: 12px; }

@@ -10,7 +10,7 @@ import { PAGE_STRINGS, type PageErrorCode } from './pageStrings';
 import { PAGE_STYLES } from './pageStyles';
 import type { PageData } from './readPageData';
 import { renderReportForm } from './renderReportForm';
-import { renderReportList } from './renderReportList';
+import { renderReportList, renderReportListLink } from './renderReportList';
 
 // The policy hashes the exact content of these elements, so they stay outside the templates that Prettier indents.
 const STYLE_ELEMENT = `<style>${PAGE_STYLES}</style>`;
@@ -65,7 +65,12 @@ function renderDocument(language: Language, data: PageData | null, content: stri
 export function renderFormPage(language: Language, data: PageData, values: FormValues = {}, errorCode?: PageErrorCode) {
   const strings = PAGE_STRINGS[language];
   const form = renderReportForm(strings, values, errorCode);
-  return renderDocument(language, data, [form, renderReportList(strings, data), SCRIPT_ELEMENT]);
+  return renderDocument(language, data, [
+    renderReportListLink(strings, data),
+    form,
+    renderReportList(strings, data),
+    SCRIPT_ELEMENT,
+  ]);
 }
 
 export function renderConfirmationPage(language: Language, data: PageData): string {

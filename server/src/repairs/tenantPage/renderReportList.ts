@@ -32,11 +32,24 @@ function renderReport(strings: PageStrings, report: PageData['reports'][number],
   `;
 }
 
+/** Leads a returning tenant past the form, which fills a phone's screen. */
+export function renderReportListLink(strings: PageStrings, { reports: [latestReport] }: PageData): string {
+  if (!latestReport) return '';
+  const { status } = latestReport;
+  return html`
+    <a class="card row" href="#reports">
+      <strong class="grow">${strings.latestReport}</strong>
+      <span class="badge ${STATUS_APPEARANCES[status].tone}">${strings.status[status]}</span>
+      !${renderIcon('chevronDown')}
+    </a>
+  `;
+}
+
 export function renderReportList(strings: PageStrings, { reports, timeZone }: PageData): string {
   const dateFormat = new Intl.DateTimeFormat(strings.locale, { dateStyle: 'medium', timeStyle: 'short', timeZone });
   const cards = reports.map((report) => renderReport(strings, report, dateFormat.format(new Date(report.createdAt))));
   return html`
-    <h2>${strings.reports}</h2>
+    <h2 id="reports">${strings.reports}</h2>
     !${cards.length > 0 ? cards : html`<small class="card">${strings.noReports}</small>`}
   `;
 }

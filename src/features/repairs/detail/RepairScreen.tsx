@@ -5,8 +5,9 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useRecord } from '@/hooks/useRecords';
-import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useRoomLocation } from '@/hooks/useRoomLocation';
 
+import { formatTicketLocation } from '../formatTicketLocation';
 import { hasNextStep, NextStepButton } from './NextStepButton';
 import { RepairFacts } from './RepairFacts';
 import { RepairMenu } from './RepairMenu';
@@ -25,7 +26,7 @@ export function RepairScreen() {
   return (
     <DetailScreen
       title={t(`repairs.category.${ticket.category}`)}
-      subtitle={formatRoomAddress(location)}
+      subtitle={formatTicketLocation(location)}
       trailing={<RepairMenu ticket={ticket} />}
       actions={hasNextStep(ticket) && <NextStepButton ticket={ticket} />}
     >

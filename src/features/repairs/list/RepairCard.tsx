@@ -8,10 +8,11 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useRoomLocation } from '@/hooks/useRoomLocation';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
+import { formatTicketLocation } from '../formatTicketLocation';
 import { CATEGORY_APPEARANCES, needsUrgentWork } from '../repairAppearance';
 import { RepairStatusBadge } from '../RepairStatusBadge';
 import { useMemberName } from '../useMemberName';
@@ -37,8 +38,8 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
             </Text>
             <RepairStatusBadge ticket={ticket} />
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="head">
-            {location && formatRoomAddress(location)}
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {location && formatTicketLocation(location)}
           </Text>
         </Column>
       </Row>
