@@ -83,7 +83,8 @@ describe('with an unsent edit', () => {
     await switchOrganisation(/Anju Apartments/);
 
     expect(await screen.findByRole('button', { name: 'Maintenance, 1' })).toBeOnTheScreen();
-    await waitFor(async () => expect((await manager.pullRecords()).rooms).toMatchObject([{ status: 'maintenance' }]));
+    const observer = await signIn(server.url, manager.session.address);
+    await waitFor(async () => expect((await observer.pullRecords()).rooms).toMatchObject([{ status: 'maintenance' }]));
   });
 
   it('warns on sign-out, and sends the edit when the same account returns', async () => {
@@ -101,6 +102,20 @@ describe('with an unsent edit', () => {
     const observer = await signIn(server.url, manager.session.address);
     await waitFor(async () => expect((await observer.pullRecords()).rooms).toMatchObject([{ status: 'maintenance' }]));
   });
+});
+
+it('ends the previous session on opening another organisation', async () => {
+  const manager = await createManager(server.url);
+  await phone.startApp(manager);
+  await pressButton('Staff and settings');
+  await pressButton(/Switch organisation/);
+  await pressButton('New organisation');
+
+  await enterText('Organisation name', 'Lakeside Homes');
+  await pressButton('Create organisation');
+
+  await screen.findByText('You are now in Lakeside Homes');
+  await waitFor(async () => expect((await manager.http.get('/sync')).status).toBe(401));
 });
 
 it('ends the session and clears the cache on sign-out', async () => {

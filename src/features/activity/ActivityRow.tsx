@@ -2,7 +2,6 @@ import { type ActivityEvent, getTimeOfDay } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { RowContainer } from '@/components/ListRow';
 import { Column } from '@/components/Stack';
@@ -18,17 +17,20 @@ export function ActivityRow({ event }: { event: ActivityEvent }) {
   const timeZone = useAppSelector(selectTimeZone);
   // A newer server can log an action that this version of the app does not know.
   const action = event.action in ACTION_APPEARANCES ? event.action : 'unknown';
+  const sentence = t(`activity.sentences.${action}`, { member: memberName, name: subjectName });
   const details = [getTimeOfDay(at, timeZone), communityName, buildingName, roomNumber].filter(Boolean).join(' · ');
   return (
     <RowContainer onPress={roomId ? () => router.push(`/room/${roomId}`) : undefined}>
       <IconTile {...ACTION_APPEARANCES[action]} />
-      <Column isFlexible>
-        <Text variant="label">{t(`activity.sentences.${action}`, { member: memberName, name: subjectName })}</Text>
+      <Column gap="xs" isFlexible>
+        <Text variant="small">
+          <Text variant="strong">{memberName}</Text>
+          {sentence.slice(memberName.length)}
+        </Text>
         <Text variant="caption" color="muted">
           {details}
         </Text>
       </Column>
-      {roomId ? <Icon name="chevron-forward" size={18} color="muted" /> : null}
     </RowContainer>
   );
 }

@@ -18,10 +18,12 @@ const KEYBOARD_BOTTOM_OFFSET = 130;
 interface AuthScreenProps {
   title: string;
   message: string;
+  /** Shrinks the artwork, for a screen with more content. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
-export function AuthScreen({ title, message, children }: AuthScreenProps) {
+export function AuthScreen({ title, message, isCompact, children }: AuthScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
@@ -42,7 +44,7 @@ export function AuthScreen({ title, message, children }: AuthScreenProps) {
           <Text color="onHeader">{t('auth.tagline')}</Text>
         </Column>
         <Column align="center">
-          <Skyline width={height > 720 ? Math.min(width - 2 * spacing.xl, 360) : 160} />
+          <Skyline width={height > 720 && !isCompact ? Math.min(width - 2 * spacing.xl, 360) : 160} />
         </Column>
       </GradientHeader>
       <Column gap="lg" style={[styles.form, bottomPadding]}>

@@ -26,6 +26,7 @@ export function DeactivatedScreen() {
 
   return (
     <AuthScreen
+      isCompact
       title={t('sync.connection.deactivated')}
       message={name ? t('auth.deactivatedIn', { name }) : t('auth.deactivatedHere')}
     >

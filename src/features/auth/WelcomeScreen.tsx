@@ -27,6 +27,7 @@ export function WelcomeScreen() {
 
   return (
     <AuthScreen
+      isCompact
       title={canJoin ? t('auth.joinTeam') : t('auth.welcome')}
       message={canJoin ? t('auth.signedInAs', { address }) : t('auth.welcomeMessage')}
     >

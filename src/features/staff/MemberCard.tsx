@@ -1,23 +1,23 @@
 import { formatAddress, type Member } from '@lintel/domain';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useMemberAddress } from '@/hooks/queries/useMembers';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { getMemberTone, MemberBadge } from './MemberBadge';
 
 export function MemberCard({ member, onPress }: { member: Member; onPress?: () => void }) {
   const address = useMemberAddress(member.id);
-  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress}>
       <Row gap="md">
         <Avatar name={member.displayName} tone={getMemberTone(member)} />
-        <Column gap="xs" isFlexible>
-          <Column>
+        {/* The badge wraps below a name or address that needs the whole width. */}
+        <Row gap="sm" justify="space-between" isFlexible isWrapping>
+          <Column style={styles.identity}>
             <Text variant="heading">{member.displayName}</Text>
             {address ? (
               <Text variant="caption" color="muted">
@@ -25,14 +25,11 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
               </Text>
             ) : null}
           </Column>
-          {isNarrow && (
-            <Row>
-              <MemberBadge member={member} />
-            </Row>
-          )}
-        </Column>
-        {!isNarrow && <MemberBadge member={member} />}
+          <MemberBadge member={member} />
+        </Row>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ identity: { maxWidth: '100%' } });

@@ -9,23 +9,29 @@ import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Section } from '@/components/Section';
 import { useTable } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
+import { takeSorted } from '@/services/takeSorted';
 
+import { compareTickets } from '../repairs/compareTickets';
+import { RepairRow } from '../repairs/RepairRow';
 import { ActivationButton } from './ActivationButton';
 import { ConnectionRequiredBanner } from './ConnectionRequiredBanner';
 import { MemberCard } from './MemberCard';
 import { ScopeSection } from './ScopeSection';
 import { type RouteMember, useRouteMember } from './useRouteMember';
 
+const MAX_TICKET_ROW_COUNT = 10;
+
 function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMember) {
   const { t } = useTranslation();
   const { organisation } = useAppSelector(selectProfile);
   const memberId = member.id;
   const tickets = useTable('repairTickets');
-  const openRepairCount = useMemo(
-    () => tickets.filter((ticket) => ticket.assigneeId === memberId && isTicketOpen(ticket)).length,
+  const openTickets = useMemo(
+    () => tickets.filter((ticket) => ticket.assigneeId === memberId && isTicketOpen(ticket)),
     [tickets, memberId],
   );
 
@@ -35,7 +41,7 @@ function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMemb
       subtitle={organisation.name}
       actions={
         <>
-          {canManage && !isLastManager && <ActivationButton member={member} openRepairCount={openRepairCount} />}
+          {canManage && !isLastManager && <ActivationButton member={member} openRepairCount={openTickets.length} />}
           <Button
             label={t('common.edit')}
             isFlexible
@@ -47,17 +53,25 @@ function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMemb
       <MemberCard member={member} />
       <ConnectionRequiredBanner />
       {!member.active && <Banner tone="neutral" icon="lock-closed" title={t('staff.deactivatedMessage')} />}
-      <RowCard>
-        <InfoRow icon="construct" label={t('staff.openRepairs')} value={String(openRepairCount)} />
-        {canManage && (
+      {canManage && (
+        <RowCard>
           <InfoRow
             icon="time"
             label={t('activity.title')}
             onPress={() => router.push({ pathname: '/activity', params: { memberId } })}
           />
-        )}
-      </RowCard>
+        </RowCard>
+      )}
       <ScopeSection member={member} />
+      {openTickets.length > 0 && (
+        <Section title={t('staff.openRepairs', { ticketCount: openTickets.length })}>
+          <RowCard>
+            {takeSorted(openTickets, MAX_TICKET_ROW_COUNT, compareTickets).map((ticket) => (
+              <RepairRow key={ticket.id} ticket={ticket} />
+            ))}
+          </RowCard>
+        </Section>
+      )}
     </DetailScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { defineStrings } from '../defineStrings';
 
-/** In `sentences`, `member` is who acted and `name` is the name of the event's subject. */
+/** Each of `sentences` must start with `member`, who acted. `name` is the name of the event's subject. */
 export const activity = defineStrings({
   en: {
     title: 'Activity log',
