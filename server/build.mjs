@@ -12,6 +12,7 @@ const options = {
   bundle: true,
   platform: 'node',
   target: 'node20',
+  tsconfig: '../tsconfig.node.json',
   // The domain workspace is TypeScript source, so it is bundled. The other packages load from node_modules.
   external: Object.keys(dependencies).filter((name) => name !== '@lintel/domain'),
 };

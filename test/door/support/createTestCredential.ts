@@ -39,6 +39,8 @@ export async function createTestCredential(server, type = 'passcode', leaseOverr
     readRow: () =>
       server.database.selectFrom('credentials').selectAll().where('id', '=', credentialId).executeTakeFirst(),
     isUnlocked: ({ passcode = PASSCODE, at = server.getNow() } = {}) => server.door.isUnlocked(roomId, passcode, at),
+    listHeldEntries: () =>
+      server.door.listEntries().filter(({ address, access }) => address.roomId === roomId && access),
     moveOutTenant: () => manager.applyEdit('moveOutTenant', buildMoveOutPayload(tenancyId)),
     retrySync: (fields = {}) => manager.applyEdit('retryCredential', { credentialId, ...fields }),
     updateTenancy: (fields) => manager.applyEdit('updateTenancy', { tenancyId, ...fields }),
