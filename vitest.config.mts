@@ -1,9 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { alias: { '@': new URL('src', import.meta.url).pathname } },
+  resolve: { alias: { '@': `${import.meta.dirname}/src` } },
   test: {
     include: ['{domain,server}/src/**/*.test.ts', 'dev/**/*.test.ts', 'test/{door,sync,release}/**/*.test.ts'],
+    globalSetup: 'test/release/buildServer.ts',
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 
 import { Webhook } from 'standardwebhooks';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { findVerificationCode } from '../../dev/server/messageLog';
 import { signWebhook } from '../../server/src/adapters/signedWebhook';
@@ -13,7 +13,10 @@ import { startHttpServer } from '../door/support/startHttpServer';
 import { buildEnrolmentEvent } from '../doorStandIn';
 import { buildMoveOutPayload, ID_NUMBER, PASSCODE } from '../support/payloads';
 import { createTestClient } from '../support/testClient';
-import { buildServer, spawnServer, startExternalServices, startServer } from './productionServerProcess';
+import { buildServer } from './buildServer';
+import { createProductionHarness } from './productionServerProcess';
+
+const { spawnServer, startExternalServices, startServer } = createProductionHarness(onTestFinished);
 
 const EMAIL = 'lin@example.com';
 const PHONE = '+8613800138000';
@@ -21,7 +24,6 @@ const POLL_OPTIONS = { timeout: 20_000 };
 
 let settings, messages, door;
 
-beforeAll(() => buildServer('src/main.ts'));
 beforeEach(async () => {
   ({ settings, messages, door } = await startExternalServices());
 });

@@ -1,12 +1,9 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { promisify } from 'node:util';
-
-import { onTestFinished } from 'vitest';
 
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database';
 import { startSmtpSink } from '../../dev/server/smtpSink';
@@ -15,22 +12,18 @@ import { createDoorStandIn } from '../doorStandIn';
 import { createTestClient } from '../support/testClient';
 import { createTestDatabaseUrl } from '../support/testDatabase';
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, '../../server');
+const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const LISTENING_PREFIX = 'Server listening at ';
 
-export function buildServer(entryPoint) {
-  return promisify(execFile)(process.execPath, ['build.mjs', entryPoint], { cwd: SERVER_DIRECTORY });
-}
-
 /** An empty database, an SMTP server and a door bridge on loopback, with the settings that name them. */
-export async function startExternalServices() {
+async function startExternalServices(onFinished) {
   const databaseUrl = createTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   const messages = [];
   const smtpSink = await startSmtpSink((message) => messages.push(message));
   const door = createDoorStandIn();
   const bridge = await startDoorBridge(door.gateway);
-  onTestFinished(() => Promise.all([smtpSink.stop(), bridge.stop(), dropDatabase(databaseUrl)]));
+  onFinished(() => Promise.all([smtpSink.stop(), bridge.stop(), dropDatabase(databaseUrl)]));
   const settings = {
     DATABASE_URL: databaseUrl,
     SECRET_KEY: randomBytes(32).toString('base64'),
@@ -46,7 +39,7 @@ export async function startExternalServices() {
 }
 
 /** Runs the built server with no environment but `settings`, in a directory without a .env file. */
-export function spawnServer(settings) {
+function spawnServer(settings, onFinished) {
   const childProcess = spawn(process.execPath, ['main.js'], {
     cwd: path.join(SERVER_DIRECTORY, 'dist'),
     env: settings,
@@ -57,7 +50,7 @@ export function spawnServer(settings) {
   }));
   const logLines = [];
   const lineReader = createInterface(childProcess.stdout).on('line', (line) => logLines.push(line));
-  onTestFinished(async () => {
+  onFinished(async () => {
     childProcess.kill('SIGKILL');
     await exit;
   });
@@ -74,9 +67,18 @@ export function spawnServer(settings) {
   return { childProcess, exit, logLines, waitForLogEntry };
 }
 
-export async function startServer(settings) {
-  const server = spawnServer(settings);
+async function startServer(settings, onFinished) {
+  const server = spawnServer(settings, onFinished);
   const { msg } = await server.waitForLogEntry((entry) => entry.msg.startsWith(LISTENING_PREFIX));
   const url = msg.slice(LISTENING_PREFIX.length);
   return { ...server, url, http: createTestClient(url).http };
+}
+
+/** `onFinished` registers the function that stops each thing that is started. */
+export function createProductionHarness(onFinished) {
+  return {
+    startExternalServices: () => startExternalServices(onFinished),
+    spawnServer: (settings) => spawnServer(settings, onFinished),
+    startServer: (settings) => startServer(settings, onFinished),
+  };
 }

@@ -1,5 +1,6 @@
 import type { DoorResult } from '@lintel/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import withTimeout from 'p-timeout';
 
 import { describeError } from '../http/sendError';
 import type { DoorReply } from './DoorGateway';
@@ -9,16 +10,10 @@ export const DOOR_CALL_TIMEOUT_MS = 20_000;
 
 /** Returns `timeout` when `reply` rejects or is not settled after DOOR_CALL_TIMEOUT_MS. */
 export async function waitForVerdict(reply: Promise<DoorReply>, logger: FastifyBaseLogger): Promise<DoorResult> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`no reply within ${DOOR_CALL_TIMEOUT_MS} ms`)), DOOR_CALL_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([reply, timeout]);
+    return await withTimeout(reply, DOOR_CALL_TIMEOUT_MS, `no reply within ${DOOR_CALL_TIMEOUT_MS} ms`);
   } catch (error) {
     logger.warn({ reason: describeError(error).message }, 'door call gave no verdict');
     return { status: 'timeout' };
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -1,5 +1,6 @@
 import { type Language, LANGUAGES, type RecordChanges, summarizeTicket } from '@lintel/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import withTimeout from 'p-timeout';
 
 import type { Database } from '../database/connectDatabase';
 import type { Dependencies, Notifier } from '../dependencies';
@@ -44,16 +45,12 @@ async function buildPushes(database: Database, orgId: string, { created, updated
   })).filter(({ userIds }) => userIds.length > 0);
 }
 
-async function sendPush(notifier: Notifier, { userIds, title, body }: Push): Promise<void> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`Notifier.send exceeded ${PUSH_TIMEOUT_MS} ms`)), PUSH_TIMEOUT_MS);
-  });
-  try {
-    await Promise.race([notifier.send(userIds, title, body), timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
+function sendPush(notifier: Notifier, { userIds, title, body }: Push): Promise<void> {
+  return withTimeout(
+    notifier.send(userIds, title, body),
+    PUSH_TIMEOUT_MS,
+    `Notifier.send exceeded ${PUSH_TIMEOUT_MS} ms`,
+  );
 }
 
 /**

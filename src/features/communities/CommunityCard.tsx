@@ -29,7 +29,7 @@ export function CommunityCard({ community }: { community: CachedRecord<'communit
               {community.name}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={2}>
-              {community.city} · {t('communities.roomCount', { count: counts.total })}
+              {[community.city, t('communities.roomCount', { count: counts.total })].filter(Boolean).join(' · ')}
             </Text>
           </Column>
           {community.isQueued ? <QueuedBadge /> : <Text variant="title">{formatOccupancy(counts)}</Text>}

@@ -36,7 +36,9 @@ export function CommunityScreen() {
     <Screen>
       <ScreenHeader
         title={community.name}
-        subtitle={`${community.city} · ${t('communities.buildingCount', { count: buildings.length })}`}
+        subtitle={[community.city, t('communities.buildingCount', { count: buildings.length })]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={<CommunityMenu community={community} variant="header" onDeleted={closeScreen} />}
         isExtended
       />

@@ -1,12 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { i18n } from '@/i18n';
-import { SECURE_STORAGE_KEYS } from '@/services/storageKeys';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { startServerProcess } from '../../support/startServerProcess';
 import { signIn } from '../../support/testClient';
 import { findHorizontalOverflow, findSeriousAxeViolations, findUntranslatedText } from './screenChecks';
+import { storePreviewSession } from './storePreviewSession';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -51,14 +51,7 @@ function createAppDriver({ page, server, language, colorScheme }) {
 
     /** Opens the app at `path`. With `client`, it is already signed in as that client's member. */
     async open(client?, path = '/') {
-      const storedValues = {
-        'preview.apiUrl': server.url,
-        [SECURE_STORAGE_KEYS.session]: JSON.stringify(client?.session ?? null),
-      };
-      await page.addInitScript(
-        (values) => localStorage.length === 0 && Object.assign(localStorage, values),
-        storedValues,
-      );
+      await storePreviewSession(page, server.url, client?.session);
       await page.goto(path);
     },
 

@@ -13,10 +13,12 @@ import { connectDatabase } from '../../../server/src/database/connectDatabase';
 import { createOrganisation } from '../../../server/src/organisations/createOrganisation';
 import { changeOrganisation } from '../../../server/src/records/changeOrganisation';
 import { addMember } from '../../../server/src/staff/addMember';
-import { startExternalServices, startServer } from '../../release/productionServerProcess';
+import { createProductionHarness } from '../../release/productionServerProcess';
 import { createRandom } from '../../support/createRandom';
 import { createEmailAddress, createTestClient } from '../../support/testClient';
 import { startFaultyPhone } from './startFaultyPhone';
+
+const { startExternalServices, startServer } = createProductionHarness(onTestFinished);
 
 const SEED = process.env.FAULT_RUN_SEED ?? '1';
 const EDIT_COUNT = Number(process.env.FAULT_RUN_EDITS ?? 300);
