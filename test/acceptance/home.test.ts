@@ -40,6 +40,15 @@ it('finds a tenant by part of the phone number while offline', async () => {
   expect(screen.getByText('1 result')).toBeOnTheScreen();
 });
 
+it('lists the results that do not fit above the keyboard too', async () => {
+  await manager.createRooms(['101', '102', '103', '104', '105', '106', '107', '108']);
+  await phone.startApp(manager);
+
+  await searchFromHome('10');
+
+  expect(await screen.findByText('Building A · 108')).toBeOnTheScreen();
+});
+
 it('moves a tenant out in four taps from Home', async () => {
   await checkInTenant(manager, (await manager.createRooms()).roomId);
   await phone.startApp(manager);

@@ -11,6 +11,7 @@ import { SearchBar } from '@/components/SearchBar';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/redux/hooks';
 import { selectChunks } from '@/redux/selectors';
+import { takeSorted } from '@/services/takeSorted';
 
 import { AccessRow } from '../credentials/list/AccessRow';
 import { RoomRow } from '../rooms/RoomRow';
@@ -18,6 +19,21 @@ import { useCompareRooms } from '../rooms/useCompareRooms';
 import { TenantRow } from '../tenants/TenantRow';
 import { getSearchIndex, type SearchEntry } from './searchIndex';
 import { compareRelevance, searchRecords } from './searchRecords';
+
+/** As many rows as fit above the keyboard. */
+const FIRST_ROW_COUNT = 6;
+const TYPING_PAUSE_MS = 300;
+
+/** Mounting rows costs more than searching, so the rows behind the keyboard wait for a pause in typing. */
+function useIsListExpanded(query: string, hasResults: boolean): boolean {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded && !hasResults) setIsExpanded(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsExpanded(hasResults), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [query, hasResults]);
+  return isExpanded;
+}
 
 function openRoom(roomId: string): void {
   router.push(`/room/${roomId}`);
@@ -39,15 +55,16 @@ function SearchResults({ query }: { query: string }) {
   const chunks = useAppSelector(selectChunks);
   const compareRooms = useCompareRooms();
   const results = useMemo(() => searchRecords(chunks, query), [chunks, query]);
+  const isExpanded = useIsListExpanded(query, results.length > 0);
+  const compareResults = (first: SearchEntry, second: SearchEntry) =>
+    compareRelevance(first, second) || compareRooms(first.room, second.room) || compareStrings(first.id, second.id);
   // Completes the index while the keyboard opens, so that the first keystroke does not wait for it.
   useEffect(() => void getSearchIndex(chunks), [chunks]);
 
   return (
     <RecordList
-      items={results}
-      compareItems={(first, second) =>
-        compareRelevance(first, second) || compareRooms(first.room, second.room) || compareStrings(first.id, second.id)
-      }
+      items={isExpanded ? results : takeSorted(results, FIRST_ROW_COUNT, compareResults)}
+      compareItems={compareResults}
       renderItem={renderResult}
       header={
         results.length > 0 && (

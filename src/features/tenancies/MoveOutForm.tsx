@@ -106,7 +106,7 @@ export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormPro
         {tenancy.hasUnmanagedAccess && (
           <Banner tone="warning" icon="key" title={t('moveOut.oldAccess')} message={t('moveOut.oldAccessSteps')} />
         )}
-        <CredentialCard credentials={credentials} />
+        {(credentials.length > 0 || !tenancy.hasUnmanagedAccess) && <CredentialCard credentials={credentials} />}
       </Section>
     </FormScreen>
   );

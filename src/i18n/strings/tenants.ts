@@ -5,7 +5,7 @@ export const tenants = defineStrings({
     search: 'Name, room or phone',
     groups: { current: 'Current', ending: 'Ending', overdue: 'Overdue', former: 'Former' },
     empty: {
-      current: 'No tenants yet',
+      current: 'No current tenants',
       ending: 'No lease ends soon',
       overdue: 'No overdue leases',
       former: 'No former tenants',
@@ -79,7 +79,7 @@ export const tenants = defineStrings({
     search: '搜索姓名、房号或手机号',
     groups: { current: '在租', ending: '将到期', overdue: '已逾期', former: '已退租' },
     empty: {
-      current: '还没有租客',
+      current: '暂无在租租客',
       ending: '近期没有租约到期',
       overdue: '没有逾期的租约',
       former: '还没有退租记录',
