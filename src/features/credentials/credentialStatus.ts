@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import type { CachedRecord } from '@/services/sync/chunks';
 import type { Tone } from '@/theme';
 
-export type CredentialStatus = CredentialState | 'queued' | 'expired';
+type CredentialStatus = CredentialState | 'queued' | 'expired';
 
 export const CREDENTIAL_TONES: Record<CredentialStatus, Tone> = {
   queued: 'neutral',

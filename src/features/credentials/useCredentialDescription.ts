@@ -20,6 +20,7 @@ export function translateProblem(t: TFunction, problem: CredentialProblem): stri
 function explainState(t: TFunction, credential: CachedRecord<'credentials'>, now: Timestamp): string | null {
   if (credential.state === 'revoking' && credential.isQueued) return t('sync.doorStillOpens');
   if (credential.removedByMemberId) return t('credentials.removedByHand');
+  if (credential.state === 'pending' && credential.attempts > 0) return t('credentials.stillTrying');
   if (!credential.enrolmentDeadline) return null;
   const minutes = Math.min(dayjs(credential.enrolmentDeadline).diff(now, 'minute'), ENROLMENT_WINDOW_SECONDS / 60);
   return t('credentials.minutesLeft', { minutes: Math.max(0, minutes) });

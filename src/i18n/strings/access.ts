@@ -81,7 +81,7 @@ export const access = defineStrings({
       validFrom: 'Valid from',
       validTo: 'Valid until',
       issued: 'Issued',
-      removedBy: 'Removed by hand, recorded by',
+      removedBy: 'Removal recorded by',
       notStarted: 'Opens the door from {{date}}',
       meanings: {
         queued: 'Saved on this phone, not sent yet',

@@ -32,7 +32,7 @@ export interface JpegOptions {
   quality: number;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

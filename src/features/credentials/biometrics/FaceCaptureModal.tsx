@@ -1,7 +1,7 @@
 import type { CameraType } from 'expo-camera';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -24,6 +24,7 @@ export function FaceCaptureModal({ holderName, onCapture, onClose }: FaceCapture
   const { photoFiles } = useMemberSession();
   const [facing, setFacing] = useState<CameraType>('back');
   const [jpegBytes, setJpegBytes] = useState<Uint8Array | null>(null);
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function acceptPhoto(bytes: Uint8Array): Promise<void> {
     const photoId = await photoFiles.savePhoto(bytes);

@@ -1,14 +1,15 @@
 import { isExpired } from '@lintel/domain';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
-import { FieldPair } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
+import { Row } from '@/components/Stack';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
@@ -45,10 +46,14 @@ export function VisitPeriodFields({ form }: { form: UseFormReturn<VisitorFormVal
           options={START_OPTIONS.map((value) => ({ value, label: t(`access.visitor.startOptions.${value}`) }))}
         />
         {values.start === 'scheduled' && (
-          <FieldPair>
-            <DateField control={control} name="startDate" label={t('access.visitor.day')} />
-            <TimeField control={control} name="startTime" label={t('access.visitor.time')} />
-          </FieldPair>
+          <Row gap="md" isWrapping>
+            <View style={styles.day}>
+              <DateField control={control} name="startDate" label={t('access.visitor.day')} />
+            </View>
+            <View style={styles.time}>
+              <TimeField control={control} name="startTime" label={t('access.visitor.time')} />
+            </View>
+          </Row>
         )}
         <TextField control={control} name="hourCount" label={t('access.visitor.hours')} inputMode="decimal" isLast />
         <ChipGroup label={t('access.visitor.commonDurations')}>
@@ -73,3 +78,6 @@ export function VisitPeriodFields({ form }: { form: UseFormReturn<VisitorFormVal
     </>
   );
 }
+
+// A Chinese date needs more than half of the row.
+const styles = StyleSheet.create({ day: { flexGrow: 1, minWidth: 190 }, time: { flexGrow: 1 } });

@@ -16,6 +16,8 @@ export type TypeFilter = CredentialType | 'visitor' | null;
 export function matchesStatus(credential: CachedCredential, filter: StatusFilter, now: Timestamp): boolean {
   if (filter === 'all') return true;
   if (filter === 'problems') return findProblem(credential, now) !== null;
+  // Like Home's count, this includes a failed credential that a queued renewal has touched.
+  if (filter === 'failed') return credential.state === 'failed';
   return getCredentialStatus(credential, now) === filter;
 }
 

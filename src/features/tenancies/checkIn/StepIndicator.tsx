@@ -13,7 +13,7 @@ const STEPS = [
   { name: 'access', icon: 'key' },
 ] as const;
 
-export type CheckInStep = (typeof STEPS)[number]['name'];
+type CheckInStep = (typeof STEPS)[number]['name'];
 
 export function StepIndicator({ step }: { step: CheckInStep }) {
   const { t } = useTranslation();
