@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterText, pressButton, pressControl } from '../support/jest/userActions';
@@ -129,6 +130,17 @@ it('ends the session and clears the cache on sign-out', async () => {
   await screen.findByRole('button', { name: 'Send code' });
   await waitFor(async () => expect((await manager.http.get('/sync')).status).toBe(401));
   expect([...phone.device.storedValues.keys()]).toEqual([]);
+});
+
+it('deletes downloaded photos on sign-out', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await phone.startApp(await createManager(server.url), '/settings');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
+
+  await screen.findByRole('button', { name: 'Send code' });
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 it('lets staff change their own name', async () => {

@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient } from '@/api/client';
 import { deleteSession } from '@/api/services/auth';
 import { useDevice } from '@/hooks/useDevice';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { clearPhotoCache } from '@/services/photos/clearPhotoCache';
 import { deleteStoredSession, loadStoredSession, type StoredSession, storeSession } from '@/services/sessionStorage';
 import { deleteCaches } from '@/services/sync/cacheStorage';
 
@@ -58,6 +59,7 @@ export function AuthProvider({ children }: { children: ReactNode }) {
     // Signing out must work offline. The server's session then ends when it has been idle long enough.
     void Promise.allSettled([deleteSession(apiClient)]);
     await deleteCaches(keyValueStorage);
+    await clearPhotoCache();
     await discardToken();
   };
 

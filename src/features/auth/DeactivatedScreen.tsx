@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { useAccount } from '@/hooks/queries/useAccount';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems } from '@/redux/selectors';
+import { clearPhotoCache } from '@/services/photos/clearPhotoCache';
 
 import { SyncButton } from '../sync/SyncButton';
 import { AuthScreen } from './AuthScreen';
@@ -23,6 +24,7 @@ export function DeactivatedScreen() {
   const queuedCount = useAppSelector(selectQueuedItems).length;
   const [isCreating, setIsCreating] = useState(false);
   const name = account?.deactivatedMemberships.find(({ memberId }) => memberId === account.memberId)?.organisationName;
+  useEffect(() => void clearPhotoCache(), []);
 
   return (
     <AuthScreen
