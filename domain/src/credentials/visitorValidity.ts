@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { addSeconds } from '../calendar';
-import type { CalendarDate, Timestamp } from '../entities';
+import type { Timestamp } from '../entities';
 import { reportCode } from '../input/validation';
 import { LIMITS } from '../limits';
 import type { Validity } from './validity';
@@ -14,11 +14,6 @@ export const visitorHoursSchema = z
   .number(reportCode('invalid_visitor_duration'))
   .min(MIN_VISITOR_HOURS)
   .max(LIMITS.visitorHours);
-
-/** The instant at which the clocks of `timeZone` show `time`, as `HH:mm`, on `date`. */
-export function getTimestampAt(date: CalendarDate, time: string, timeZone: string): Timestamp {
-  return dayjs.tz(`${date} ${time}`, timeZone).toISOString();
-}
 
 export function getVisitorValidity(validFrom: Timestamp, hourCount: number): Validity {
   return { validFrom, validTo: addSeconds(validFrom, Math.round(hourCount * SECONDS_PER_HOUR)) };
