@@ -1,13 +1,11 @@
 import type { Language, Member } from '@lintel/domain';
-import writeXlsxFile from 'write-excel-file/node';
 
 import type { Dependencies } from '../dependencies';
+import { createExportReader } from './createExportReader';
+import { createWorkbookWriter } from './createWorkbookWriter';
 import { buildCredentialsSheet, buildRepairsSheet, buildRoomsSheet, buildTenanciesSheet } from './exportSheets';
-import { loadExportRecords } from './loadExportRecords';
 import { readSnapshot } from './readSnapshot';
 import { writeLedgerAuditEvent } from './writeLedgerAuditEvent';
-
-const SHEET_BUILDERS = [buildRoomsSheet, buildTenanciesSheet, buildCredentialsSheet, buildRepairsSheet];
 
 /** The workbook holds full ID numbers, so it is returned only after the export is logged. */
 export async function exportLedger(
@@ -16,11 +14,16 @@ export async function exportLedger(
   language: Language,
 ): Promise<Buffer> {
   const now = clock.getNow();
-  const sheets = await readSnapshot(database, member.orgId, async (transaction, timeZone) => {
-    const records = await loadExportRecords(transaction, secrets, member);
-    return SHEET_BUILDERS.map((buildSheet) => buildSheet(records, { language, timeZone, now }));
+  const writer = createWorkbookWriter(language);
+  await readSnapshot(database, member.orgId, async (transaction, timeZone) => {
+    const context = { language, timeZone, now };
+    const reader = await createExportReader(transaction, secrets, member);
+    await writer.writeSheet(buildRoomsSheet(context), reader.readRooms());
+    await writer.writeSheet(buildTenanciesSheet(context), reader.readTenancies());
+    await writer.writeSheet(buildCredentialsSheet(context), reader.readCredentials());
+    await writer.writeSheet(buildRepairsSheet(context), reader.readRepairs());
   });
-  const workbookBytes = await writeXlsxFile(sheets).toBuffer();
+  const workbookBytes = await writer.finishWorkbook();
   await writeLedgerAuditEvent(database, member, 'exportLedger', now);
   return workbookBytes;
 }

@@ -10,6 +10,8 @@ import {
   type Timestamp,
 } from '@lintel/domain';
 
+import type { CredentialRow, RepairRow, RoomRow, TenancyRow } from './createExportReader';
+import type { OutputColumn, OutputSheet } from './createWorkbookWriter';
 import {
   CREDENTIAL_STATE_LABELS,
   CREDENTIAL_TYPE_LABELS,
@@ -19,16 +21,7 @@ import {
   REPAIR_STATUS_LABELS,
   TENANCY_STATUS_LABELS,
 } from './exportLabels';
-import type { ExportRecords } from './loadExportRecords';
-import {
-  buildAmountCell,
-  buildDateCell,
-  buildPhoneCell,
-  buildSheet,
-  buildTextCell,
-  createTimeCellBuilder,
-  type OutputColumn,
-} from './outputCells';
+import { buildAmountCell, buildDateCell, buildPhoneCell, buildTextCell, createTimeCellBuilder } from './outputCells';
 
 interface ExportContext {
   language: Language;
@@ -42,7 +35,7 @@ const LOCATION_COLUMNS: OutputColumn<RoomLocation>[] = [
   { header: LEDGER_HEADERS.room, width: 8, buildCell: ({ room }) => buildTextCell(room.number) },
 ];
 
-function listTenancyColumns(language: Language): OutputColumn<ExportRecords['rooms'][number]>[] {
+function listTenancyColumns(language: Language): OutputColumn<RoomRow>[] {
   return [
     { header: LEDGER_HEADERS.tenantName, width: 18, buildCell: ({ tenant }) => buildTextCell(tenant?.name) },
     { header: LEDGER_HEADERS.phone, width: 18, buildCell: ({ tenant }) => buildPhoneCell(tenant?.phone) },
@@ -67,8 +60,8 @@ function listTenancyColumns(language: Language): OutputColumn<ExportRecords['roo
 }
 
 /** The one sheet of an export that an import reads. */
-export function buildRoomsSheet({ rooms }: ExportRecords, { language }: ExportContext) {
-  return buildSheet(LEDGER_SHEET_NAMES.rooms, language, rooms, [
+export function buildRoomsSheet({ language }: ExportContext): OutputSheet<RoomRow> {
+  const columns: OutputColumn<RoomRow>[] = [
     ...LOCATION_COLUMNS,
     { header: LEDGER_HEADERS.floor, width: 8, buildCell: ({ room }) => room.floor },
     { header: LEDGER_HEADERS.area, buildCell: ({ room }) => room.areaM2 },
@@ -78,11 +71,12 @@ export function buildRoomsSheet({ rooms }: ExportRecords, { language }: ExportCo
     { header: LEDGER_HEADERS.city, buildCell: ({ community }) => buildTextCell(community.city) },
     { header: LEDGER_HEADERS.address, width: 32, buildCell: ({ community }) => buildTextCell(community.address) },
     { header: LEDGER_HEADERS.buildingFloors, width: 18, buildCell: ({ building }) => building.floors },
-  ]);
+  ];
+  return { name: LEDGER_SHEET_NAMES.rooms, columns };
 }
 
-export function buildTenanciesSheet({ tenancies }: ExportRecords, { language }: ExportContext) {
-  return buildSheet(LEDGER_SHEET_NAMES.tenancies, language, tenancies, [
+export function buildTenanciesSheet({ language }: ExportContext): OutputSheet<TenancyRow> {
+  const columns: OutputColumn<TenancyRow>[] = [
     ...LOCATION_COLUMNS,
     { header: EXPORT_HEADERS.status, buildCell: ({ tenancy }) => TENANCY_STATUS_LABELS[tenancy.status][language] },
     ...listTenancyColumns(language),
@@ -99,12 +93,13 @@ export function buildTenanciesSheet({ tenancies }: ExportRecords, { language }: 
       buildCell: ({ tenancy }) => buildTextCell(tenancy.deductionReason),
     },
     { header: EXPORT_HEADERS.meterNote, width: 24, buildCell: ({ tenancy }) => buildTextCell(tenancy.meterNote) },
-  ]);
+  ];
+  return { name: LEDGER_SHEET_NAMES.tenancies, columns };
 }
 
-export function buildCredentialsSheet({ credentials }: ExportRecords, { language, timeZone, now }: ExportContext) {
+export function buildCredentialsSheet({ language, timeZone, now }: ExportContext): OutputSheet<CredentialRow> {
   const buildTimeCell = createTimeCellBuilder(timeZone);
-  return buildSheet(LEDGER_SHEET_NAMES.credentials, language, credentials, [
+  const columns: OutputColumn<CredentialRow>[] = [
     ...LOCATION_COLUMNS,
     {
       header: EXPORT_HEADERS.holderName,
@@ -127,12 +122,13 @@ export function buildCredentialsSheet({ credentials }: ExportRecords, { language
     { header: EXPORT_HEADERS.validFrom, width: 18, buildCell: ({ credential }) => buildTimeCell(credential.validFrom) },
     { header: EXPORT_HEADERS.validTo, width: 18, buildCell: ({ credential }) => buildTimeCell(credential.validTo) },
     { header: EXPORT_HEADERS.revokedAt, width: 18, buildCell: ({ credential }) => buildTimeCell(credential.revokedAt) },
-  ]);
+  ];
+  return { name: LEDGER_SHEET_NAMES.credentials, columns };
 }
 
-export function buildRepairsSheet({ repairs }: ExportRecords, { language, timeZone }: ExportContext) {
+export function buildRepairsSheet({ language, timeZone }: ExportContext): OutputSheet<RepairRow> {
   const buildTimeCell = createTimeCellBuilder(timeZone);
-  return buildSheet(LEDGER_SHEET_NAMES.repairs, language, repairs, [
+  const columns: OutputColumn<RepairRow>[] = [
     ...LOCATION_COLUMNS,
     { header: EXPORT_HEADERS.createdAt, width: 18, buildCell: ({ ticket }) => buildTimeCell(ticket.createdAt) },
     { header: EXPORT_HEADERS.reportedBy, width: 18, buildCell: ({ ticket }) => buildTextCell(ticket.reportedBy) },
@@ -142,5 +138,6 @@ export function buildRepairsSheet({ repairs }: ExportRecords, { language, timeZo
     { header: EXPORT_HEADERS.status, buildCell: ({ ticket }) => REPAIR_STATUS_LABELS[ticket.status][language] },
     { header: EXPORT_HEADERS.assignee, width: 18, buildCell: ({ assigneeName }) => buildTextCell(assigneeName) },
     { header: EXPORT_HEADERS.cost, buildCell: ({ ticket }) => buildAmountCell(ticket.cost) },
-  ]);
+  ];
+  return { name: LEDGER_SHEET_NAMES.repairs, columns };
 }

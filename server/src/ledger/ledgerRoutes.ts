@@ -1,4 +1,5 @@
 import { assertPermission, DomainError, LANGUAGES, LEDGER_LIMITS, WORKBOOK_MIME_TYPE } from '@lintel/domain';
+import { Semaphore } from 'async-mutex';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -12,6 +13,8 @@ import { readWorkbook } from './readWorkbook';
 
 /** A workbook can take seconds of CPU time, which every organisation on the process shares. */
 const WORKBOOK_RATE_LIMIT = { name: 'workbook requests', maxRequestCount: 60, windowSeconds: 600 };
+/** Each holds a database connection and up to 200 MB, so further requests wait in a queue. */
+const MAX_CONCURRENT_WORKBOOKS = 2;
 
 const downloadOptions = { schema: { querystring: z.object({ language: z.enum(LANGUAGES).default('en') }) } };
 const uploadOptions = { bodyLimit: LEDGER_LIMITS.workbookBytes };
@@ -29,6 +32,8 @@ function sendWorkbook(reply: FastifyReply, fileName: string, workbookBytes: Buff
 }
 
 export function registerLedgerRoutes(app: App, dependencies: Dependencies): void {
+  const semaphore = new Semaphore(MAX_CONCURRENT_WORKBOOKS);
+
   // The bytes decide whether a file is a workbook, whatever Content-Type its sender gave it.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -47,15 +52,18 @@ export function registerLedgerRoutes(app: App, dependencies: Dependencies): void
     sendWorkbook(reply, 'lintel-template.xlsx', await buildTemplate(query.language)),
   );
 
-  app.post('/ledger/preview', uploadOptions, async (request) =>
-    previewLedger(dependencies, request.member, await readUploadedWorkbook(request)),
+  app.post('/ledger/preview', uploadOptions, (request) =>
+    semaphore.runExclusive(async () =>
+      previewLedger(dependencies, request.member, await readUploadedWorkbook(request)),
+    ),
   );
 
-  app.post('/ledger/import', uploadOptions, async (request) =>
-    importLedger(dependencies, request.member, await readUploadedWorkbook(request)),
+  app.post('/ledger/import', uploadOptions, (request) =>
+    semaphore.runExclusive(async () => importLedger(dependencies, request.member, await readUploadedWorkbook(request))),
   );
 
-  app.get('/ledger/export', downloadOptions, async ({ member, query }, reply) =>
-    sendWorkbook(reply, 'lintel-export.xlsx', await exportLedger(dependencies, member, query.language)),
-  );
+  app.get('/ledger/export', downloadOptions, async ({ member, query }, reply) => {
+    const workbookBytes = await semaphore.runExclusive(() => exportLedger(dependencies, member, query.language));
+    return sendWorkbook(reply, 'lintel-export.xlsx', workbookBytes);
+  });
 }

@@ -1,16 +1,20 @@
 import { type CalendarDate, formatPhone, type Language, type MinorUnits, type Timestamp } from '@lintel/domain';
-import type { Cell, FileContent, Sheet } from 'write-excel-file/node';
+import type { Style } from 'exceljs';
 
-type OutputSheet = Sheet<FileContent>;
 export type Label = Record<Language, string>;
 
-export const TEXT_FORMAT = '@';
-export const DATE_FORMAT = 'yyyy-mm-dd';
-export const AMOUNT_FORMAT = '#,##0.00';
+/** ExcelJS caches a style by object identity, so cells must share these objects. */
+export type CellStyle = Partial<Style>;
+export const TEXT_STYLE: CellStyle = { numFmt: '@' };
+export const DATE_STYLE: CellStyle = { numFmt: 'yyyy-mm-dd' };
+export const AMOUNT_STYLE: CellStyle = { numFmt: '#,##0.00' };
+const TIME_STYLE: CellStyle = { numFmt: 'yyyy-mm-dd hh:mm' };
+
+export type Cell = { value: string | number | Date; style: CellStyle } | string | number | null | undefined;
 
 /** The `@` format keeps `=1+1` from becoming a formula, and an ID from becoming a number, even after an edit. */
 export function buildTextCell(text: string | null | undefined): Cell {
-  return text ? { type: String, format: TEXT_FORMAT, value: text } : null;
+  return text ? { value: text, style: TEXT_STYLE } : null;
 }
 
 export function buildPhoneCell(phone: string | null | undefined): Cell {
@@ -18,7 +22,7 @@ export function buildPhoneCell(phone: string | null | undefined): Cell {
 }
 
 export function buildDateCell(date: CalendarDate | null | undefined): Cell {
-  return date ? { type: Date, format: DATE_FORMAT, value: new Date(date) } : null;
+  return date ? { value: new Date(date), style: DATE_STYLE } : null;
 }
 
 /** A cell has no time zone, so it holds the wall-clock time in `timeZone`. */
@@ -26,39 +30,9 @@ export function createTimeCellBuilder(timeZone: string): (timestamp: Timestamp |
   // One formatter serves every cell, where dayjs would build one for each. Swedish writes `2027-01-09 12:00`.
   const formatter = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
   return (timestamp) =>
-    timestamp && {
-      type: Date,
-      format: 'yyyy-mm-dd hh:mm',
-      value: new Date(`${formatter.format(new Date(timestamp))}Z`),
-    };
+    timestamp && { value: new Date(`${formatter.format(new Date(timestamp))}Z`), style: TIME_STYLE };
 }
 
 export function buildAmountCell(amount: MinorUnits | null | undefined): Cell {
-  return typeof amount === 'number' ? { type: Number, format: AMOUNT_FORMAT, value: amount / 100 } : null;
-}
-
-export interface OutputColumn<Item> {
-  header: Label;
-  /** In characters. */
-  width?: number;
-  buildCell: (item: Item) => Cell;
-}
-
-export function buildSheet<Item>(
-  name: Label,
-  language: Language,
-  items: Item[],
-  columns: OutputColumn<Item>[],
-): OutputSheet {
-  const headerRow = columns.map(({ header }): Cell => ({
-    value: header[language],
-    fontWeight: 'bold',
-    bottomBorderStyle: 'thin',
-  }));
-  return {
-    sheet: name[language],
-    stickyRowsCount: 1,
-    columns: columns.map(({ width = 14 }) => ({ width })),
-    data: [headerRow, ...items.map((item) => columns.map(({ buildCell }) => buildCell(item)))],
-  };
+  return typeof amount === 'number' ? { value: amount / 100, style: AMOUNT_STYLE } : null;
 }
