@@ -32,11 +32,13 @@ export async function claimDueCredentials(database: Database, now: Timestamp): P
   return rows;
 }
 
-/** Does nothing when the claim has expired and another worker holds the row. */
-export async function releaseClaim(database: Database, { orgId, id, lockedUntil }: ClaimedCredential): Promise<void> {
+/** Skips a claim that has expired and whose row another worker holds. */
+export async function releaseClaims(database: Database, claims: ClaimedCredential[]): Promise<void> {
   await database
     .updateTable('credentials')
     .set({ lockedUntil: null })
-    .where((expression) => expression.and({ orgId, id, lockedUntil }))
+    .where((expression) =>
+      expression.or(claims.map(({ orgId, id, lockedUntil }) => expression.and({ orgId, id, lockedUntil }))),
+    )
     .execute();
 }

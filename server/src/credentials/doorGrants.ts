@@ -13,6 +13,9 @@ interface DoorGrantTable extends Validity, Omit<DoorAddress, 'roomId'> {
   revision: number;
 }
 
+/** Its grants have the credential's present address and validity, and supersede nothing. */
+const FIRST_REVISION = 1;
+
 function addGrantTable(database: Database) {
   return database.withTables<{ doorGrants: DoorGrantTable }>();
 }
@@ -42,6 +45,7 @@ export async function deleteRefusedGrant(database: Database, request: DoorReques
 }
 
 export async function deleteSupersededGrants(database: Database, request: DoorRequest): Promise<void> {
+  if (request.revision === FIRST_REVISION) return;
   await buildGrantDeletion(database, request).where('revision', '<', request.revision).execute();
 }
 
@@ -52,9 +56,10 @@ export async function deleteRevokedGrants(database: Database, request: DoorReque
 /** The doors that may open for `credential`, from `now` on, at a time when it must not open them. */
 export async function listDoorsWithExcessAccess(
   database: Database,
-  { orgId, id, roomId, state, validFrom, validTo }: ClaimedCredential,
+  { orgId, id, roomId, state, revision, validFrom, validTo }: ClaimedCredential,
   now: Timestamp,
 ): Promise<DoorAddress[]> {
+  if (revision === FIRST_REVISION) return [];
   const doors = await addGrantTable(database)
     .selectFrom('doorGrants')
     .select(['siteId', 'gatewayId'])

@@ -4,16 +4,24 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { describeError } from '../http/sendError';
 import { callDoors } from './callDoors';
-import { claimDueCredentials, type ClaimedCredential, releaseClaim } from './claimDueCredentials';
+import { claimDueCredentials, type ClaimedCredential } from './claimDueCredentials';
+import { createClaimCompleter } from './createClaimCompleter';
 import { listDoorsWithExcessAccess } from './doorGrants';
-import { transitionCredential } from './transitionCredential';
+import type { Transition } from './transitionCredential';
 
-async function syncCredential(dependencies: Dependencies, claim: ClaimedCredential, logger: FastifyBaseLogger) {
+/** Makes the door calls that `claim` is due for, and returns the transition that applies their result. */
+async function syncCredential(
+  dependencies: Dependencies,
+  claim: ClaimedCredential,
+  logger: FastifyBaseLogger,
+): Promise<Transition> {
   const { database, clock } = dependencies;
+  if (claim.state === 'enrolling') return (credential) => expireEnrolment(credential, clock.getNow());
+
   const doorsWithExcessAccess = await listDoorsWithExcessAccess(database, claim, clock.getNow());
   // The calls run outside any transaction, so a slow door holds no lock and no connection.
   const result = await callDoors({ dependencies, logger, credential: claim, doorsWithExcessAccess });
-  await transitionCredential(database, claim, (credential) => {
+  return (credential) => {
     const now = clock.getNow();
     const nextCredential = applyDoorResult(credential, claim.revision, result, now);
     // Nothing retries a failed credential, so a door would keep the dates from before a lease was shortened.
@@ -21,26 +29,23 @@ async function syncCredential(dependencies: Dependencies, claim: ClaimedCredenti
       return revokeCredentials([nextCredential], now)[0] ?? null;
     }
     return nextCredential;
-  });
-}
-
-async function processClaim(dependencies: Dependencies, claim: ClaimedCredential, logger: FastifyBaseLogger) {
-  const { database, clock } = dependencies;
-  try {
-    if (claim.state === 'enrolling') {
-      await transitionCredential(database, claim, (credential) => expireEnrolment(credential, clock.getNow()));
-    } else {
-      await syncCredential(dependencies, claim, logger);
-    }
-    await releaseClaim(database, claim);
-  } catch (error) {
-    // The claim expires by itself, and the call is then repeated.
-    logger.error({ error: describeError(error) }, 'door result could not be stored');
-  }
+  };
 }
 
 /** One run of the credential sync worker. The credential rows are its queue. */
 export async function syncDueCredentials(dependencies: Dependencies, logger: FastifyBaseLogger): Promise<void> {
   const claims = await claimDueCredentials(dependencies.database, dependencies.clock.getNow());
-  await Promise.all(claims.map((claim) => processClaim(dependencies, claim, logger.child({ credentialId: claim.id }))));
+  const completeClaim = createClaimCompleter(dependencies.database);
+
+  async function processClaim(claim: ClaimedCredential) {
+    const claimLogger = logger.child({ credentialId: claim.id });
+    try {
+      await completeClaim({ claim, transition: await syncCredential(dependencies, claim, claimLogger) });
+    } catch (error) {
+      // The claim expires by itself, and the call is then repeated.
+      claimLogger.error({ error: describeError(error) }, 'door result could not be stored');
+    }
+  }
+
+  await Promise.all(claims.map(processClaim));
 }

@@ -1,28 +1,32 @@
 import type { Credential } from '@lintel/domain';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/connectDatabase';
-import { changeOrganisation } from '../records/changeOrganisation';
-import { RECORD_COLUMNS } from '../records/recordColumns';
+import { changeOrganisation, type OrganisationChange } from '../records/changeOrganisation';
+import { selectRecords } from '../records/recordSql';
 import { writeRecords } from '../records/writeRecords';
 
-/**
- * Applies `transition` to the credential as it is under the organisation's lock. Returns false,
- * having changed no record, when the credential is unknown or `transition` returns null.
- */
+/** Takes a credential as it is under the organisation's lock. Returns null to leave it unchanged. */
+export type Transition = (credential: Credential) => Credential | null;
+
+/** An unknown credential id is ignored. */
+export async function applyTransitions(
+  change: OrganisationChange,
+  transitionsById: Map<string, Transition>,
+): Promise<void> {
+  const credentials = await selectRecords(
+    change.transaction,
+    'credentials',
+    sql`where org_id = ${change.orgId} and id = any(${[...transitionsById.keys()]})`,
+  );
+  const nextCredentials = credentials.flatMap((credential) => transitionsById.get(credential.id)?.(credential) ?? []);
+  await writeRecords(change, { updated: { credentials: nextCredentials } });
+}
+
 export function transitionCredential(
   database: Database,
   { orgId, id }: { orgId: string; id: string },
-  transition: (credential: Credential) => Credential | null,
-): Promise<boolean> {
-  return changeOrganisation(database, orgId, async (change) => {
-    const credential = await change.transaction
-      .selectFrom('credentials')
-      .select(RECORD_COLUMNS.credentials)
-      .where((expression) => expression.and({ orgId, id }))
-      .executeTakeFirst();
-    const nextCredential = credential && transition(credential);
-    if (!nextCredential) return false;
-    await writeRecords(change, { updated: { credentials: [nextCredential] } });
-    return true;
-  });
+  transition: Transition,
+): Promise<void> {
+  return changeOrganisation(database, orgId, (change) => applyTransitions(change, new Map([[id, transition]])));
 }

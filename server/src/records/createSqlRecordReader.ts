@@ -1,21 +1,14 @@
-import type { Member, RecordReader, RecordTypes, TableName } from '@lintel/domain';
+import type { Member, RecordReader, TableName } from '@lintel/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connectDatabase';
-import { RECORD_COLUMNS } from './recordColumns';
+import { selectRecords } from './recordSql';
 import { buildVisibilityCondition } from './visibility';
 
-export function buildColumnList(columns: string[]) {
-  return sql.join(columns.map((column) => sql.ref(column)));
-}
-
 export function createSqlRecordReader(database: Database, member: Member): RecordReader {
-  async function listRecords<Table extends TableName>(table: Table, column: string, ids: string[]) {
-    const { rows } = await sql<RecordTypes[Table]>`
-      select ${buildColumnList(RECORD_COLUMNS[table])} from ${sql.table(table)}
-      where ${buildVisibilityCondition(table, member)} and ${sql.ref(column)} = any(${ids})
-    `.execute(database);
-    return rows;
+  function listRecords<Table extends TableName>(table: Table, column: string, ids: string[]) {
+    const isVisible = buildVisibilityCondition(table, member);
+    return selectRecords(database, table, sql`where ${isVisible} and ${sql.ref(column)} = any(${ids})`);
   }
 
   return {

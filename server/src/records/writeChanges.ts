@@ -1,36 +1,31 @@
 import type { Member, RecordChanges } from '@lintel/domain';
-import { sql } from 'kysely';
 
-import { storePasscodes } from '../credentials/storePasscodes';
+import { failDuplicatePasscodes } from '../credentials/failDuplicatePasscodes';
 import { attachPhotos } from '../photos/attachPhotos';
 import type { Secrets } from '../secrets';
 import type { OrganisationChange } from './changeOrganisation';
 import { writeRecords } from './writeRecords';
 
-async function storeIdNumbers(
-  { transaction, orgId }: OrganisationChange,
-  secrets: Secrets,
-  idNumbers: NonNullable<RecordChanges['idNumbers']>,
-): Promise<void> {
-  if (idNumbers.length === 0) return;
-  const tenantIds = idNumbers.map(({ tenantId }) => tenantId);
-  const ciphertexts = idNumbers.map(({ idNumber }) => secrets.encryptText(idNumber));
-  await sql`
-    update tenants set id_number_ciphertext = input.ciphertext
-    from unnest(${tenantIds}::uuid[], ${ciphertexts}::bytea[]) as input (id, ciphertext)
-    where tenants.org_id = ${orgId} and tenants.id = input.id
-  `.execute(transaction);
-}
-
-/** Stores all that an operation returned: its records, their secrets and their photos. */
+/** Stores all that an operation returned: its records, the secrets of those records and their photos. */
 export async function writeChanges(
   change: OrganisationChange,
   secrets: Secrets,
   member: Member,
-  changes: RecordChanges,
+  { idNumbers = [], passcodes = [], attachedPhotos = [], ...records }: RecordChanges,
 ): Promise<void> {
-  await writeRecords(change, changes);
-  await storeIdNumbers(change, secrets, changes.idNumbers ?? []);
-  await storePasscodes(change, secrets, changes.passcodes ?? []);
-  await attachPhotos(change, member, changes.attachedPhotos ?? []);
+  const tenantSecrets = new Map(
+    idNumbers.map(({ tenantId, idNumber }) => [tenantId, { idNumberCiphertext: secrets.encryptText(idNumber) }]),
+  );
+  const credentialSecrets = new Map(
+    passcodes.map(({ credentialId, passcode }) => [
+      credentialId,
+      {
+        secretHash: secrets.hashText(`${change.orgId}:${passcode}`),
+        passcodeCiphertext: secrets.encryptText(passcode),
+      },
+    ]),
+  );
+  await writeRecords(change, records, { tenants: tenantSecrets, credentials: credentialSecrets });
+  await failDuplicatePasscodes(change, credentialSecrets);
+  await attachPhotos(change, member, attachedPhotos);
 }

@@ -1,9 +1,8 @@
-import { type AnyRecord, createEmptyRecordSet, type Member, type RecordSet, TABLE_NAMES } from '@lintel/domain';
-import { sql } from 'kysely';
+import { createEmptyRecordSet, type Member, type RecordSet, TABLE_NAMES } from '@lintel/domain';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connectDatabase';
-import { buildColumnList } from '../records/createSqlRecordReader';
-import { RECORD_COLUMNS } from '../records/recordColumns';
+import { selectRecords } from '../records/recordSql';
 import { buildVisibilityCondition } from '../records/visibility';
 import type { Cursor } from './cursor';
 
@@ -17,15 +16,30 @@ interface ChangedRows {
   cursor: Cursor;
 }
 
-function buildSourceQuery(source: Source, member: Member) {
-  if (source === 'outboxOutcomes') {
-    return sql`
-      select id, version from outbox_outcomes
-      where org_id = ${member.orgId} and member_id = ${member.id} and error is null`;
-  }
-  return sql`
-    select ${buildColumnList(RECORD_COLUMNS[source])}, version from ${sql.table(source)}
-    where ${buildVisibilityCondition(source, member)}`;
+function buildSourceCondition(source: Source, member: Member): RawBuilder<unknown> {
+  return source === 'outboxOutcomes'
+    ? sql`org_id = ${member.orgId} and member_id = ${member.id} and error is null`
+    : buildVisibilityCondition(source, member);
+}
+
+async function selectRows(
+  transaction: Database,
+  source: Source,
+  clauses: RawBuilder<unknown>,
+): Promise<{ id: string }[]> {
+  if (source !== 'outboxOutcomes') return selectRecords(transaction, source, clauses);
+  const { rows } = await sql<{ id: string }>`select id from outbox_outcomes ${clauses}`.execute(transaction);
+  return rows;
+}
+
+/** A record has no version. One query for the last row of a page costs less than removing a column from each row. */
+async function readRowVersion(transaction: Database, source: Source, member: Member, id: string): Promise<number> {
+  const { version } = await transaction
+    .selectFrom(source)
+    .select('version')
+    .where(sql<boolean>`${buildSourceCondition(source, member)} and id = ${id}`)
+    .executeTakeFirstOrThrow();
+  return version;
 }
 
 /**
@@ -50,18 +64,19 @@ export async function readChangedRows(
       sourceIndex === position?.sourceIndex
         ? sql`(version, id) > (${position.rowVersion}, ${position.rowId})`
         : sql`version > ${cursor.syncedVersion}`;
-    const { rows } = await sql<AnyRecord & { version: number }>`
-      ${buildSourceQuery(source, member)} and ${lowerBound} and version <= ${targetVersion}
-      order by version, id limit ${remainingCount}
-    `.execute(transaction);
+    const clauses = sql`
+      where ${buildSourceCondition(source, member)} and ${lowerBound} and version <= ${targetVersion}
+      order by version, id limit ${remainingCount}`;
+    const rows = await selectRows(transaction, source, clauses);
 
     if (source === 'outboxOutcomes') page.appliedItemIds = rows.map(({ id }) => id);
-    else Object.assign(page.records, { [source]: rows.map(({ version, ...record }) => record) });
+    else Object.assign(page.records, { [source]: rows });
 
     remainingCount -= rows.length;
     const lastRow = rows.at(-1);
     if (lastRow && remainingCount === 0) {
-      const nextPosition = { targetVersion, sourceIndex, rowVersion: lastRow.version, rowId: lastRow.id };
+      const rowVersion = await readRowVersion(transaction, source, member, lastRow.id);
+      const nextPosition = { targetVersion, sourceIndex, rowVersion, rowId: lastRow.id };
       return { ...page, cursor: { ...baseCursor, position: nextPosition } };
     }
   }

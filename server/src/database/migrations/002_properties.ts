@@ -48,5 +48,6 @@ create table rooms (
 );
 create index on rooms (org_id, version, id);
 create index on rooms (building_id);
+create index on rooms (community_id);
 create unique index on rooms (building_id, upper(number), org_id) where deleted_at is null;
 `;
