@@ -15,10 +15,11 @@ test('a manager browses repairs, their photos and the inbox', async ({ app, page
   await app.checkScreen('repairs');
   await app.pressButton(t('repairs.filter.status'));
   await app.checkScreen('repairs-status-sheet');
-  await app.pressControl('radio', t('repairs.filter.anyStatus'));
+  await app.pressControl('radio', t('repairs.status.done'));
   await app.enterText(t('repairs.search'), 'chimney');
   await app.waitForText(t('common.noResults'));
   await app.checkScreen('repairs-no-results');
+  await app.pressButton(t('repairs.searchAll'));
   await app.enterText(t('repairs.search'), 'kitchen');
   await app.pressRow('The kitchen tap');
   const thumbnail = app.findControl('button', t('repairs.photo.position', { position: 1, total: 2 }));
@@ -61,6 +62,8 @@ test('a repair with a photo is reported and finished offline', async ({ app, pag
   await context.setOffline(true);
 
   await app.pressButton(t('repairs.new'));
+  await app.waitForText(t('repairs.chooseRoom'));
+  await app.checkScreen('repair-room-picker');
   await app.pressRow('101');
   await app.pressButton(t('repairs.create'));
   await app.waitForText(t('repairs.categoryRequired'));
@@ -75,13 +78,16 @@ test('a repair with a photo is reported and finished offline', async ({ app, pag
   const thumbnail = app.findControl('button', t('repairs.photo.position', { position: 1, total: 1 }));
   await waitForPhoto(thumbnail);
   await app.pressControl('radio', t('repairs.priority.urgent'));
-  await app.pressControl('radio', `${t('repairs.tenant')} · Li Na`);
+  await app.pressControl('checkbox', `${t('repairs.tenant')} · Li Na`);
   await app.checkScreen('repair-new');
   await app.pressButton(t('repairs.create'));
   await app.waitForText(t('repairs.created'));
   await expect(page.getByText(t('repairs.created'))).toBeHidden();
   await waitForPhoto(thumbnail);
   await app.checkScreen('repair-queued');
+  await app.pressButton(t('common.back'));
+  await app.checkScreen('repairs-queued');
+  await app.pressRow('Kitchen tap drips');
 
   await app.pressButton(t('repairs.assignAndStart'));
   await app.pressRow(t('repairs.noCost'));
@@ -134,6 +140,8 @@ test('long texts, an overtaken edit and failures fit their screens', async ({ ap
   await app.enterText(t('repairs.noteForm.cancelled.label'), 'The neighbour fixed it');
   await app.checkScreen('repair-cancel-form');
   await app.pressButton(t('repairs.noteForm.cancelled.title'));
+  await page.getByText(t('repairs.notesEmpty')).scrollIntoViewIfNeeded();
+  await app.checkScreen('repair-cancelled-queued');
   await app.pressButton(menuLabel);
   await app.pressButton(t('repairs.openRoom'));
   await app.pressRow(t('repairs.link.title'));
@@ -157,6 +165,6 @@ test('staff see only the repairs of their communities', async ({ app, page, staf
   await app.open(staff, '/repairs');
   await app.waitForText('Lock will not latch');
   await expect(page.getByText('Air conditioner does not heat')).toBeHidden();
-  await app.pressControl('radio', t('repairs.filter.mine'));
+  await app.pressControl('checkbox', t('repairs.filter.mine'));
   await app.checkScreen('repairs-staff');
 });

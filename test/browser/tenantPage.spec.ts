@@ -71,6 +71,7 @@ test('the tenant removes a refused file and sends the report', async ({ app, pag
   await addPhoto(page, strings, Buffer.from('not a photo'));
   await app.pressButton(strings.submit);
   await app.waitForText(strings.errors.photo_invalid);
+  await app.checkScreen('tenant-page-refused');
 
   await app.pressButton(`${strings.removePhoto} 1`);
   await app.pressButton(strings.submit);

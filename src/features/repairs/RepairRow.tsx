@@ -20,7 +20,7 @@ export function RepairRow({ ticket }: { ticket: CachedRecord<'repairTickets'> })
   return (
     <ListRow
       title={summarizeTicket(ticket)}
-      details={[[location && formatRoomLabel(location), formatAge(ticket.createdAt)].filter(Boolean).join(' · ')]}
+      details={[[location && formatRoomLabel(location), formatAge(ticket.createdAt)].filter(Boolean).join('\n')]}
       leading={<IconTile {...CATEGORY_APPEARANCES[ticket.category]} />}
       trailing={
         needsUrgentWork(ticket) ? (

@@ -10,7 +10,7 @@ export const notifications = defineStrings({
     kind: { urgent: 'Urgent repair', assigned: 'Assigned to you', tenant_report: 'Tenant report' },
     urgentAssigned: 'Urgent repair for you',
     empty: 'No notifications',
-    emptyMessage: 'Urgent repairs, repairs assigned to you and tenants’ reports will appear here.',
+    emptyMessage: 'Urgent repairs, your assignments and tenant reports appear here.',
   },
   zh: {
     title: '通知',
@@ -21,6 +21,6 @@ export const notifications = defineStrings({
     kind: { urgent: '紧急报修', assigned: '有报修派给您', tenant_report: '租客提交了报修' },
     urgentAssigned: '有紧急报修派给您',
     empty: '暂无通知',
-    emptyMessage: '紧急报修、派给您的工单和租客报修都会显示在这里。',
+    emptyMessage: '有新的报修或派单时，会在此提醒。',
   },
 });

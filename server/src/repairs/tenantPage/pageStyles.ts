@@ -48,7 +48,7 @@ footer { padding: 24px 16px 32px; text-align: center; }
 .row { display: flex; align-items: center; gap: 12px; }
 .grow { flex: 1; }
 .card { padding: 16px; border-radius: 16px; background: var(--card); box-shadow: 0 2px 8px rgba(14, 19, 32, 0.06); }
-.notice { padding: 32px 24px; justify-items: center; text-align: center; }
+.notice { padding: 32px 24px; justify-items: center; text-align: center; text-wrap: balance; }
 .notice .tile { width: 72px; height: 72px; border-radius: 50%; }
 .notice svg { width: 40px; height: 40px; }
 .notice h2 { font-size: 20px; }
@@ -75,7 +75,7 @@ fieldset { padding: 0; border: 0; }
 legend, .label { display: block; margin-bottom: 6px; padding: 0; font-size: 14px; font-weight: 600; }
 legend small { display: inline; margin-left: 4px; }
 textarea {
-  display: block; width: 100%; padding: 14px; resize: vertical;
+  display: block; width: 100%; padding: 14px; resize: none;
   border: 1px solid var(--border); border-radius: 16px; background: var(--input);
 }
 textarea::placeholder { color: var(--muted); }

@@ -46,7 +46,7 @@ export function renderReportListLink(strings: PageStrings, { reports: [latestRep
 }
 
 export function renderReportList(strings: PageStrings, { reports, timeZone }: PageData): string {
-  const dateFormat = new Intl.DateTimeFormat(strings.locale, { dateStyle: 'medium', timeStyle: 'short', timeZone });
+  const dateFormat = new Intl.DateTimeFormat(strings.locale, { dateStyle: 'medium', timeZone });
   const cards = reports.map((report) => renderReport(strings, report, dateFormat.format(new Date(report.createdAt))));
   return html`
     <h2 id="reports">${strings.reports}</h2>

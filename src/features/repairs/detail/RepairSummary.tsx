@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { QueuedBadge } from '@/components/QueuedBadge';
@@ -21,13 +20,15 @@ export function RepairSummary({ ticket }: { ticket: CachedRecord<'repairTickets'
 
   return (
     <Card>
-      <Row gap="sm" isWrapping>
-        <StatusBadge label={t(`repairs.status.${status}`)} tone={STATUS_TONES[status]} />
-        <StatusBadge label={t(`repairs.priority.${priority}`)} tone={priority === 'urgent' ? 'danger' : 'neutral'} />
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="sm" isWrapping>
+          <StatusBadge label={t(`repairs.status.${status}`)} tone={STATUS_TONES[status]} />
+          <StatusBadge label={t(`repairs.priority.${priority}`)} tone={priority === 'urgent' ? 'danger' : 'neutral'} />
+        </Row>
         {ticket.isQueued ? (
           <QueuedBadge />
         ) : (
-          <Text variant="caption" color="muted" style={styles.reportedAt}>
+          <Text variant="caption" color="muted">
             {formatDateTime(ticket.createdAt)}
           </Text>
         )}
@@ -40,5 +41,3 @@ export function RepairSummary({ ticket }: { ticket: CachedRecord<'repairTickets'
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ reportedAt: { marginLeft: 'auto' } });

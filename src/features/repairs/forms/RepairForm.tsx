@@ -12,9 +12,10 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { useZodForm } from '@/components/form/useZodForm';
-import { InfoRow } from '@/components/InfoRow';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
-import { formatRoomAddress } from '@/hooks/useRoomLocation';
+import { formatRoomLabel } from '@/hooks/useRoomLocation';
 import { useCurrentTenancy, useTenant } from '@/hooks/useTenancy';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
@@ -72,9 +73,10 @@ export function RepairForm({ location, initialFields, onRoomChange, onSubmit }: 
   return (
     <FormScreen title={t('repairs.new')} form={form} submitLabel={t('repairs.create')} onSubmit={onSubmit}>
       <RowCard>
-        <InfoRow
-          label={t('repairs.field.room')}
-          value={formatRoomAddress(location)}
+        <ListRow
+          title={formatRoomLabel(location)}
+          details={[location.community.name]}
+          leading={<IconTile icon="bed" />}
           onPress={() => setIsChangingRoom(true)}
         />
       </RowCard>
@@ -114,6 +116,7 @@ export function RepairForm({ location, initialFields, onRoomChange, onSubmit }: 
         {tenant && (
           <Row>
             <Chip
+              role="checkbox"
               label={`${t('repairs.tenant')} · ${tenant.name}`}
               isSelected={reportedBy === tenant.name}
               onPress={() =>

@@ -47,7 +47,7 @@ function RepairLink({ tenancy, location }: { tenancy: CachedRecord<'tenancies'>;
       {error ? (
         <EmptyState
           icon="cloud-offline"
-          tone="danger"
+          tone={tenancy.isQueued ? 'neutral' : 'danger'}
           title={t('repairs.link.failed')}
           message={tenancy.isQueued ? t('repairs.link.queuedMessage') : translateError(t, error)}
         >

@@ -29,7 +29,7 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
       <Row gap="md">
         <IconTile {...CATEGORY_APPEARANCES[ticket.category]} />
         <Column isFlexible>
-          <Row gap="sm">
+          <Row gap="sm" align="flex-start">
             <Text variant="strong" numberOfLines={2} style={styles.flexible}>
               {needsUrgentWork(ticket) && (
                 <Text variant="strong" color="danger">{`${t('repairs.priority.urgent')} · `}</Text>

@@ -28,11 +28,17 @@ export function RepairFilterChips({ filters, unfinishedCount, onChange }: Repair
     <>
       <ChipScroller>
         <Chip
+          role="checkbox"
           label={`${t('repairs.filter.unfinished')} ${unfinishedCount}`}
           isSelected={status === 'unfinished'}
           onPress={() => onChange({ status: status === 'unfinished' ? null : 'unfinished' })}
         />
-        <Chip label={t('repairs.filter.mine')} isSelected={isMine} onPress={() => onChange({ isMine: !isMine })} />
+        <Chip
+          role="checkbox"
+          label={t('repairs.filter.mine')}
+          isSelected={isMine}
+          onPress={() => onChange({ isMine: !isMine })}
+        />
         <Chip
           label={statusOptions.find(({ value }) => value === status)?.label ?? t('repairs.filter.status')}
           trailingIcon="chevron-down"
@@ -49,7 +55,7 @@ export function RepairFilterChips({ filters, unfinishedCount, onChange }: Repair
       {openSheet === 'status' && (
         <OptionSheet
           title={t('repairs.filter.status')}
-          options={statusOptions}
+          options={[{ value: 'unfinished', label: t('repairs.filter.unfinished') }, ...statusOptions]}
           selectedValue={status}
           onSelect={(value) => onChange({ status: value })}
           onClose={() => setOpenSheet(null)}

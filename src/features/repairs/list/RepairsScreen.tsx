@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { CommunitySelector } from '@/components/CommunitySelector';
-import { EmptyState, NoResults } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -18,6 +17,7 @@ import { selectCommunities } from '@/redux/selectors';
 
 import { NoCommunities } from '../../communities/NoCommunities';
 import { compareTickets } from '../compareTickets';
+import { NoMatchingRepairs } from './NoMatchingRepairs';
 import { RepairCard } from './RepairCard';
 import { RepairFilterChips } from './RepairFilterChips';
 import { useMatchingTickets } from './useMatchingTickets';
@@ -28,25 +28,16 @@ export function RepairsScreen() {
   const { filters, updateFilters } = useRepairFilters();
   const hasCommunities = useAppSelector(selectCommunities).length > 0;
   const allTickets = useFilteredTable('repairTickets');
-  const tickets = useMatchingTickets(allTickets, filters);
-  const unfinishedCount = useMemo(() => allTickets.filter(isTicketOpen).length, [allTickets]);
+  const openTickets = useMemo(() => allTickets.filter(isTicketOpen), [allTickets]);
+  const tickets = useMatchingTickets(filters.status === 'unfinished' ? openTickets : allTickets, filters);
+  const unfinishedCount = useMatchingTickets(openTickets, { ...filters, status: 'unfinished' }).length;
 
   function renderEmptyState() {
     if (!hasCommunities) return <NoCommunities />;
     if (allTickets.length === 0) {
       return <EmptyState icon="construct" title={t('repairs.empty')} message={t('repairs.emptyMessage')} />;
     }
-    if (filters.status !== 'unfinished' || unfinishedCount > 0) return <NoResults />;
-    return (
-      <EmptyState
-        icon="checkmark-done"
-        tone="success"
-        title={t('repairs.allDone')}
-        message={t('repairs.allDoneMessage')}
-      >
-        <Button label={t('repairs.showAll')} variant="outline" onPress={() => updateFilters({ status: null })} />
-      </EmptyState>
-    );
+    return <NoMatchingRepairs filters={filters} onChange={updateFilters} />;
   }
 
   return (

@@ -11,8 +11,8 @@ import type { RepairFilters } from './useRepairFilters';
 export function useMatchingTickets(tickets: CachedRecord<'repairTickets'>[], filters: RepairFilters) {
   const chunks = useAppSelector(selectChunks);
   const memberId = useAppSelector(selectProfile).member.id;
+  const { status, priority, isMine, query } = filters;
   return useMemo(() => {
-    const { status, priority, isMine, query } = filters;
     const filteredTickets = tickets.filter(
       (ticket) =>
         (status === 'unfinished' ? isTicketOpen(ticket) : !status || ticket.status === status) &&
@@ -27,5 +27,5 @@ export function useMatchingTickets(tickets: CachedRecord<'repairTickets'>[], fil
         matchesQuery(reportedBy) ||
         matchesQuery(findRecord(chunks, 'rooms', roomId)?.number),
     );
-  }, [tickets, filters, chunks, memberId]);
+  }, [tickets, status, priority, isMine, query, chunks, memberId]);
 }
