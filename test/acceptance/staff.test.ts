@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpPhone } from '../support/jest/setUpPhone';
@@ -14,6 +15,13 @@ async function createTeam() {
   const staff = await createStaff(server.url, manager, [maple.communityId]);
   const updateStaff = (fields) => manager.http.patch(`/members/${staff.session.memberId}`, fields);
   return { manager, staff, maple, riverside, updateStaff };
+}
+
+async function createInvitation() {
+  const manager = await createManager(server.url);
+  const email = createEmailAddress();
+  await manager.http.post('/invitations', { email, displayName: 'Yang Fan', role: 'staff', communityIds: [] });
+  return { manager, email };
 }
 
 function syncPhone() {
@@ -127,19 +135,26 @@ describe('a manager', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Yang Fan');
   });
 
+  it('renews an expired invitation by sending it again', async () => {
+    const { manager, email } = await createInvitation();
+    await server.setClockOffset(15 * 24 * 3600);
+    await phone.startApp(manager, '/settings');
+    await screen.findByText('Expired');
+
+    await pressButton(/Yang Fan/);
+    await pressButton('Send again');
+
+    expect(await screen.findByText('Invitation sent to Yang Fan')).toBeOnTheScreen();
+    expect((await manager.http.get('/invitations')).data).toMatchObject([{ address: email, isExpired: false }]);
+  });
+
   it('withdraws an invitation', async () => {
-    const manager = await createManager(server.url);
-    await manager.http.post('/invitations', {
-      email: createEmailAddress(),
-      displayName: 'Yang Fan',
-      role: 'staff',
-      communityIds: [],
-    });
+    const { manager } = await createInvitation();
     await phone.startApp(manager, '/settings');
 
     await pressButton(/Yang Fan/);
     await pressButton('Withdraw invitation');
-    await screen.findByText('Withdraw the invitation?');
+    await screen.findByText('Withdraw invitation?');
     await pressButton('Withdraw invitation');
 
     expect(await screen.findByText('Invite your first colleague')).toBeOnTheScreen();
@@ -190,5 +205,33 @@ describe('a manager', () => {
 
     expect(await screen.findByText('Zhou Qiang checked in Li Na')).toBeOnTheScreen();
     expect(screen.queryByText('Lin Wei invited Zhou Qiang')).toBeNull();
+  });
+});
+
+describe('the activity log', () => {
+  it('appends the next page of older events', async () => {
+    const manager = await createManager(server.url);
+    for (let eventIndex = 0; eventIndex < 51; eventIndex++) {
+      await manager.http.patch('/organisation', { name: `Name ${eventIndex}` });
+    }
+    await phone.startApp(manager, '/activity');
+    await screen.findByText('Lin Wei renamed the organisation to Name 50');
+
+    await pressButton('Show older');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Show older' })).toBeNull());
+    // FlashList renders only the rows in view, so the test reads its data.
+    const events = screen.UNSAFE_getByType(FlashList).props.data;
+    expect(events).toHaveLength(51);
+    expect(events.at(-1).subjectName).toBe('Name 0');
+  });
+
+  it('names a time zone by its city', async () => {
+    const manager = await createManager(server.url);
+    await manager.http.patch('/organisation', { timeZone: 'Asia/Tokyo' });
+
+    await phone.startApp(manager, '/activity');
+
+    expect(await screen.findByText('Lin Wei changed the time zone to Tokyo')).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ import {
 } from '../support/buildWorkbook';
 import { createManager } from '../support/testClient';
 import { expect, test } from './support/fixtures';
+import { pauseRequests } from './support/pauseRequests';
 
 const LONG_NAME = 'The Residences at West Lake International Garden Plaza, Phase Three (North)';
 
@@ -23,14 +24,6 @@ async function downloadFile({ page, app }, buttonLabel) {
   return readFile(await download.path());
 }
 
-/** Holds requests to `path` until the returned function is called. */
-async function pauseRequests(page, path) {
-  let resumeRequests;
-  const resumption = new Promise((resolve) => (resumeRequests = resolve));
-  await page.route(`**${path}`, (route) => resumption.then(() => route.continue()));
-  return resumeRequests;
-}
-
 test('a new landlord corrects a ledger and imports it', async ({ page, app, server, t }) => {
   await app.open(await createManager(server.url));
   await app.waitForText(t('ledger.importTitle'));
@@ -39,7 +32,7 @@ test('a new landlord corrects a ledger and imports it', async ({ page, app, serv
   await app.waitForText(t('ledger.exportTitle'));
   await app.checkScreen('ledger');
 
-  const resumePreview = await pauseRequests(page, '/ledger/preview');
+  const resumePreview = await pauseRequests(page, '**/ledger/preview');
   const faultyWorkbook = await buildWorkbook([
     buildOccupiedRow({ 'ID number': 110105194912310000, 'Start date': '01/09/2027' }),
     buildVacantRow({ Room: '102' }),
@@ -66,7 +59,7 @@ test('a new landlord corrects a ledger and imports it', async ({ page, app, serv
   await app.waitForText(t('ledger.ready'));
   await app.checkScreen('ledger-ready');
 
-  const resumeImport = await pauseRequests(page, '/ledger/import');
+  const resumeImport = await pauseRequests(page, '**/ledger/import');
   await app.pressButton(t('ledger.confirm'));
   await app.waitForText(t('ledger.importingMessage'));
   await app.checkScreen('ledger-importing');

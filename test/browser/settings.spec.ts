@@ -1,5 +1,6 @@
 import { createEmailAddress, createManager, createStaff } from '../support/testClient';
 import { expect, test } from './support/fixtures';
+import { pauseRequests } from './support/pauseRequests';
 
 const LONG_NAME = 'Alexandria Catherine Montgomery-Featherstonehaugh 阿依古丽·买买提';
 
@@ -42,8 +43,12 @@ test('a manager reviews the staff', async ({ app, manager, t }) => {
   await app.checkScreen('invite-invalid');
 });
 
-test('a manager reads the activity log', async ({ app, context, manager, t }) => {
+test('a manager reads the activity log', async ({ app, page, context, server, manager, t }) => {
+  const resumeRequests = await pauseRequests(page, `${server.url}/activity*`);
   await app.open(manager, '/activity');
+  await app.waitForText(t('activity.everyone'));
+  await app.checkScreen('activity-loading');
+  resumeRequests();
   await app.waitForText('Lin Wei');
   await app.checkScreen('activity');
   await app.pressButton(t('activity.everyone'));
@@ -114,6 +119,10 @@ test('a large team has a list with search, which stays readable offline', async 
   await app.pressRow(t('common.seeAll'));
   await app.findField(t('staff.search')).waitFor();
   await app.checkScreen('staff');
+  await page.getByRole('button', { name: 'Yang Fan' }).last().click();
+  await app.findControl('button', t('staff.sendAgain')).click({ trial: true });
+  await app.checkScreen('invitation-expired');
+  await app.pressButton(t('common.close'));
   await app.enterText(t('staff.search'), 'Nobody');
   await app.waitForText(t('common.noResults'));
   await app.checkScreen('staff-no-results');

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useAppSelector } from '@/redux/hooks';
 import { selectTimeZone } from '@/redux/selectors';
 
+import { getTimeZoneName } from '../settings/getTimeZoneName';
 import { ACTION_APPEARANCES } from './actionAppearances';
 
 export function ActivityRow({ event }: { event: ActivityEvent }) {
@@ -17,8 +18,9 @@ export function ActivityRow({ event }: { event: ActivityEvent }) {
   const timeZone = useAppSelector(selectTimeZone);
   // A newer server can log an action that this version of the app does not know.
   const action = event.action in ACTION_APPEARANCES ? event.action : 'unknown';
-  const sentence = t(`activity.sentences.${action}`, { member: memberName, name: subjectName });
-  const details = [getTimeOfDay(at, timeZone), communityName, buildingName, roomNumber].filter(Boolean).join(' · ');
+  const name = action === 'changeTimeZone' ? getTimeZoneName(t, subjectName) : subjectName;
+  const sentence = t(`activity.sentences.${action}`, { member: memberName, name });
+  const details = [getTimeOfDay(at, timeZone), buildingName, roomNumber, communityName].filter(Boolean).join(' · ');
   return (
     <RowContainer onPress={roomId ? () => router.push(`/room/${roomId}`) : undefined}>
       <IconTile {...ACTION_APPEARANCES[action]} />
@@ -27,7 +29,7 @@ export function ActivityRow({ event }: { event: ActivityEvent }) {
           <Text variant="strong">{memberName}</Text>
           {sentence.slice(memberName.length)}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" numberOfLines={1}>
           {details}
         </Text>
       </Column>

@@ -6,14 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Skyline } from '@/components/artwork/Skyline';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStylesHook, spacing } from '@/theme';
 
 import { LanguageToggle } from './LanguageToggle';
 
 /** Keeps the button below the focused field above the keyboard. */
 const KEYBOARD_BOTTOM_OFFSET = 130;
+const MIN_LARGE_ARTWORK_HEIGHT = 720;
 
 interface AuthScreenProps {
   title: string;
@@ -26,7 +28,9 @@ interface AuthScreenProps {
 export function AuthScreen({ title, message, isCompact, children }: AuthScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { width, height } = useWindowDimensions();
+  const hasLargeArtwork = height >= MIN_LARGE_ARTWORK_HEIGHT && !isCompact;
   const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.xl };
   return (
     <KeyboardAwareScrollView
@@ -36,15 +40,19 @@ export function AuthScreen({ title, message, isCompact, children }: AuthScreenPr
       style={styles.screen}
     >
       <GradientHeader isHero style={styles.header}>
-        <LanguageToggle />
-        <Column style={styles.brand}>
-          <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
-            {t('common.appName')}
+        <Column gap="xs" style={[styles.brand, hasLargeArtwork && styles.largeBrand]}>
+          <Row justify="space-between">
+            <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+              {t('common.appName')}
+            </Text>
+            <LanguageToggle />
+          </Row>
+          <Text variant={isNarrow ? 'small' : 'body'} color="onHeader">
+            {t('auth.tagline')}
           </Text>
-          <Text color="onHeader">{t('auth.tagline')}</Text>
         </Column>
         <Column align="center">
-          <Skyline width={height > 720 && !isCompact ? Math.min(width - 2 * spacing.xl, 360) : 160} />
+          <Skyline width={hasLargeArtwork ? Math.min(width - 2 * spacing.xl, 360) : 160} />
         </Column>
       </GradientHeader>
       <Column gap="lg" style={[styles.form, bottomPadding]}>
@@ -65,6 +73,7 @@ export function AuthScreen({ title, message, isCompact, children }: AuthScreenPr
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { backgroundColor: colors.card },
   header: { paddingBottom: 0, gap: 0 },
-  brand: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xl },
+  brand: { paddingLeft: spacing.sm, paddingBottom: spacing.lg },
+  largeBrand: { paddingTop: spacing.xl, paddingBottom: spacing.xxl },
   form: { padding: spacing.xl },
 }));

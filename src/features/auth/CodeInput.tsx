@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { useFieldStyles } from '@/components/form/Field';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { createStylesHook } from '@/theme';
+import { createStylesHook, radius } from '@/theme';
 
 export const CODE_LENGTH = 6;
 
@@ -55,7 +55,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  box: { flex: 1, minHeight: 58, paddingHorizontal: 0, justifyContent: 'center' },
+  box: { flex: 1, minHeight: 58, paddingHorizontal: 0, borderRadius: radius.tile, justifyContent: 'center' },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.input },
 }));

@@ -51,7 +51,7 @@ export function DeactivatedScreen() {
       ))}
       {account && account.memberships.length > 0 && (
         <Section title={t('auth.otherOrganisations')}>
-          <MembershipList account={account} />
+          <MembershipList account={account} isOutlined />
         </Section>
       )}
       {isCreating ? (

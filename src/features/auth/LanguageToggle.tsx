@@ -25,7 +25,6 @@ export function LanguageToggle() {
 
 const styles = StyleSheet.create({
   toggle: {
-    alignSelf: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

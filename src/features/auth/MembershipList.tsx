@@ -1,6 +1,6 @@
 import type { Account } from '@lintel/domain';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -9,11 +9,18 @@ import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
 import { useSwitchMembership } from '@/hooks/queries/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useTheme } from '@/theme';
+import { createStylesHook, radius, useTheme } from '@/theme';
+
+interface MembershipListProps {
+  account: Account;
+  /** Draws a border, for a screen whose background is the card colour. */
+  isOutlined?: boolean;
+}
 
 /** The account's organisations. Pressing one switches to it. */
-export function MembershipList({ account }: { account: Account }) {
+export function MembershipList({ account, isOutlined }: MembershipListProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { colors } = useTheme();
   const switchMembership = useSwitchMembership();
   const switching = useAction(switchMembership.mutateAsync);
@@ -21,30 +28,36 @@ export function MembershipList({ account }: { account: Account }) {
   const spinner = <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
   return (
     <>
-      <RowCard>
-        {account.memberships.map(({ memberId, organisationName, role }) => {
-          const content = {
-            title: organisationName,
-            details: [t(`staff.roles.${role}`)],
-            leading: <IconTile icon="briefcase" />,
-          };
-          return memberId === account.memberId ? (
-            <ListRow
-              key={memberId}
-              {...content}
-              trailing={<StatusBadge label={t('auth.currentOrganisation')} tone="success" />}
-            />
-          ) : (
-            <ListRow
-              key={memberId}
-              {...content}
-              trailing={memberId === pendingMemberId ? spinner : undefined}
-              onPress={() => switching.run(memberId)}
-            />
-          );
-        })}
-      </RowCard>
+      <View style={isOutlined && styles.outline}>
+        <RowCard>
+          {account.memberships.map(({ memberId, organisationName, role }) => {
+            const content = {
+              title: organisationName,
+              details: [t(`staff.roles.${role}`)],
+              leading: <IconTile icon="briefcase" />,
+            };
+            return memberId === account.memberId ? (
+              <ListRow
+                key={memberId}
+                {...content}
+                trailing={<StatusBadge label={t('auth.currentOrganisation')} tone="success" />}
+              />
+            ) : (
+              <ListRow
+                key={memberId}
+                {...content}
+                trailing={memberId === pendingMemberId ? spinner : undefined}
+                onPress={() => switching.run(memberId)}
+              />
+            );
+          })}
+        </RowCard>
+      </View>
       <ErrorBanner error={switching.error} />
     </>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  outline: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
+}));

@@ -35,7 +35,7 @@ export function WelcomeScreen() {
       {account?.invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} />
       ))}
-      {account && account.memberships.length > 0 && <MembershipList account={account} />}
+      {account && account.memberships.length > 0 && <MembershipList account={account} isOutlined />}
       {canJoin && !isCreating ? (
         <Button
           label={t('auth.createOwnOrganisation')}
@@ -52,7 +52,7 @@ export function WelcomeScreen() {
         </Text>
       )}
       <ErrorBanner error={signingOut.error} />
-      <Button label={t('auth.signOut')} variant="text" isCompact onPress={signingOut.run} />
+      <Button label={t('auth.signOut')} variant="dangerText" icon="log-out-outline" onPress={signingOut.run} />
     </AuthScreen>
   );
 }

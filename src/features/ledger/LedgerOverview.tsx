@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Column } from '@/components/Stack';
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { useShareWorkbook } from '@/hooks/queries/useLedger';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile, selectToday } from '@/redux/selectors';
 
+import { ConnectionRequiredBanner } from '../staff/ConnectionRequiredBanner';
 import { CardHeading } from './CardHeading';
 import { IconNote } from './IconNote';
 
@@ -19,20 +19,12 @@ export function LedgerOverview({ onChooseFile }: { onChooseFile: () => void }) {
   const { t } = useTranslation();
   const { organisation } = useAppSelector(selectProfile);
   const today = useAppSelector(selectToday);
-  const isOffline = useAppSelector((state) => state.syncStatus.connection === 'offline');
   const templateShare = useShareWorkbook('template', t('ledger.templateFileName'));
   const exportShare = useShareWorkbook('export', t('ledger.exportFileName', { date: today }));
 
   return (
     <DetailScreen title={t('ledger.title')} subtitle={organisation.name}>
-      {isOffline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title={t('sync.connection.offline')}
-          message={t('ledger.offlineMessage')}
-        />
-      )}
+      <ConnectionRequiredBanner message={t('ledger.offlineMessage')} />
       <Card>
         <CardHeading icon="download" tone="info" title={t('ledger.importTitle')} message={t('ledger.importMessage')} />
         <Column gap="sm">

@@ -38,18 +38,23 @@ export function PreviewList({ report }: { report: LedgerReport }) {
     element,
   }));
 
+  const getListLabel = (listName: ListName) =>
+    t(`ledger.lists.${listName}`, { errorCount: report.errorCount, skippedCount: report.skippedCount });
+
   const header = (
     <>
       {listNames.length > 0 && <PreviewSummary report={report} />}
-      {listNames.length > 0 && (
+      {listNames.length === 1 && (
+        <Text role="heading" variant="heading">
+          {getListLabel(selectedListName)}
+        </Text>
+      )}
+      {listNames.length > 1 && (
         <ChipGroup label={t('ledger.listsLabel')}>
           {listNames.map((listName) => (
             <Chip
               key={listName}
-              label={t(`ledger.lists.${listName}`, {
-                errorCount: report.errorCount,
-                skippedCount: report.skippedCount,
-              })}
+              label={getListLabel(listName)}
               isSelected={listName === selectedListName}
               onPress={() => setSelectedListName(listName)}
             />

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useToast } from '@/components/providers/ToastProvider';
+import { Text } from '@/components/Text';
 import { useCreateOrganisation } from '@/hooks/queries/useCreateOrganisation';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
@@ -31,6 +32,9 @@ export function NewOrganisationScreen() {
       <Card>
         <NewOrganisationFields control={form.control} />
       </Card>
+      <Text variant="caption" color="muted" align="center">
+        {t('settings.organisationsHint')}
+      </Text>
     </FormScreen>
   );
 }

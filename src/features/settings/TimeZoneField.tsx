@@ -14,6 +14,8 @@ import { useTable } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
+import { getTimeZoneName } from './getTimeZoneName';
+
 /** The `timeZone` field of the surrounding `FormScreen`. */
 export function TimeZoneField() {
   const { t } = useTranslation();
@@ -25,21 +27,20 @@ export function TimeZoneField() {
   const [isOpen, setIsOpen] = useState(false);
 
   // Hermes has no Intl.supportedValuesOf, so the choice is the saved zone, the phone's and the translated ones.
-  const cityNames: Record<string, string> = t('settings.timeZones', { returnObjects: true });
-  const zones = [...new Set([savedZone, getCalendars()[0].timeZone ?? savedZone, ...Object.keys(cityNames)])];
-  const getZoneName = (zone: string) => cityNames[zone] ?? zone.replaceAll('_', ' ');
+  const translatedZones = Object.keys(t('settings.timeZones', { returnObjects: true }));
+  const zones = [...new Set([savedZone, getCalendars()[0].timeZone ?? savedZone, ...translatedZones])];
 
   return (
     <Field label={t('settings.timeZone')} hint={isLocked ? t('errors.time_zone_locked') : t('settings.timeZoneHint')}>
       <Touchable
-        aria-label={`${t('settings.timeZone')}, ${getZoneName(value)}`}
+        aria-label={`${t('settings.timeZone')}, ${getTimeZoneName(t, value)}`}
         disabled={isLocked}
         onPress={() => setIsOpen(true)}
         style={fieldStyles.box}
       >
         <Icon name="globe-outline" color="muted" />
         <Column isFlexible>
-          <Text color={isLocked ? 'muted' : 'text'}>{getZoneName(value)}</Text>
+          <Text color={isLocked ? 'muted' : 'text'}>{getTimeZoneName(t, value)}</Text>
         </Column>
         <Icon name={isLocked ? 'lock-closed' : 'chevron-down'} size={18} color="muted" />
       </Touchable>
@@ -48,7 +49,7 @@ export function TimeZoneField() {
           title={t('settings.timeZone')}
           options={zones.map((zone) => ({
             value: zone,
-            label: t('settings.timeZoneOption', { name: getZoneName(zone), time: getTimeOfDay(now, zone) }),
+            label: t('settings.timeZoneOption', { name: getTimeZoneName(t, zone), time: getTimeOfDay(now, zone) }),
           }))}
           selectedValue={value}
           onSelect={onChange}

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { useAppSelector } from '@/redux/hooks';
 
 /** Says while offline that the screen's actions do not wait in the outbox. */
-export function ConnectionRequiredBanner() {
+export function ConnectionRequiredBanner({ message }: { message?: string }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector((state) => state.syncStatus.connection === 'offline');
   if (!isOffline) return null;
@@ -13,7 +13,7 @@ export function ConnectionRequiredBanner() {
       tone="warning"
       icon="cloud-offline"
       title={t('sync.connection.offline')}
-      message={t('staff.needsConnection')}
+      message={message ?? t('staff.needsConnection')}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { useSentInvitations } from '@/hooks/queries/useInvitations';
-import { translateError } from '@/i18n/translateError';
 
 /** Members come from the cache, so a staff list can be on screen without its invitations. */
 export function InvitationsErrorBanner() {
@@ -14,7 +13,7 @@ export function InvitationsErrorBanner() {
       tone="warning"
       icon="cloud-offline"
       title={t('staff.invitationsFailed')}
-      message={translateError(t, error)}
+      message={t('staff.invitationsRetry')}
       onPress={() => void refetch()}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useMemberAddress } from '@/hooks/queries/useMembers';
@@ -27,6 +28,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
           </Column>
           <MemberBadge member={member} />
         </Row>
+        {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
       </Row>
     </Card>
   );

@@ -52,7 +52,9 @@ function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMemb
     >
       <MemberCard member={member} />
       <ConnectionRequiredBanner />
-      {!member.active && <Banner tone="neutral" icon="lock-closed" title={t('staff.deactivatedMessage')} />}
+      {!member.active && (
+        <Banner tone="neutral" icon="lock-closed" title={t('staff.noAccess')} message={t('staff.noAccessMessage')} />
+      )}
       {canManage && (
         <RowCard>
           <InfoRow

@@ -1,0 +1,7 @@
+/** Holds requests that match `urlPattern` until the returned function is called. */
+export async function pauseRequests(page, urlPattern) {
+  let resumeRequests;
+  const resumption = new Promise((resolve) => (resumeRequests = resolve));
+  await page.route(urlPattern, (route) => resumption.then(() => route.continue()));
+  return resumeRequests;
+}
