@@ -13,15 +13,15 @@ interface ChipProps {
   onPress: () => void;
   /** Set on a chip that opens a sheet, which makes it a button instead of a choice. */
   trailingIcon?: IconName;
+  /** `checkbox` for a chip that toggles by itself. */
+  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
+export function Chip({ label, isSelected, onPress, trailingIcon, role = 'radio' }: ChipProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const color = isSelected ? 'onPrimary' : 'text';
-  const accessibility = trailingIcon
-    ? ({ role: 'button' } as const)
-    : ({ role: 'radio', 'aria-checked': isSelected } as const);
+  const accessibility = trailingIcon ? ({ role: 'button' } as const) : ({ role, 'aria-checked': isSelected } as const);
   return (
     <Pressable {...accessibility} aria-label={label} onPress={onPress} style={styles.touchTarget}>
       {({ pressed }) => (

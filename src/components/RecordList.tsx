@@ -14,6 +14,13 @@ import { Skeleton } from './Skeleton';
 
 const FIRST_PAGE_SIZE = 40;
 
+export const FLASH_LIST_PROPS = {
+  // By default FlashList would scroll a new first row out of view.
+  maintainVisibleContentPosition: { disabled: true },
+  // By default it fills the first screen two rows at a time, with a layout pass for each two.
+  overrideProps: { initialDrawBatchSize: 10 },
+};
+
 interface RecordListProps<Item> {
   items: readonly Item[];
   /** Only the rows that the user has scrolled to are sorted. Without it, `items` is in order. */
@@ -67,8 +74,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       onEndReached={() => setRowLimit(Math.max(rowLimit, 2 * rows.length))}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      // By default FlashList would scroll a new first row out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...FLASH_LIST_PROPS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

@@ -1,4 +1,5 @@
 import type { TableName } from '@lintel/domain';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/redux/hooks';
@@ -22,8 +23,14 @@ export function useRoomRecords<Table extends TableName>(
   return useAppSelector((state) => (roomId ? listRoomRecords(selectChunks(state), table, roomId) : []), areListsEqual);
 }
 
+function ignoreChanges(): boolean {
+  return true;
+}
+
+/** A screen that is not focused keeps its last records, so that an edit does not recompute every open list. */
 export function useTable<Table extends TableName>(table: Table): CachedRecord<Table>[] {
-  return useAppSelector((state) => selectTable(state, table), areListsEqual);
+  const isFocused = useIsFocused();
+  return useAppSelector((state) => selectTable(state, table), isFocused ? areListsEqual : ignoreChanges);
 }
 
 /** The records of `table` in the community that the selector shows. */

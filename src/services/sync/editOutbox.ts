@@ -48,6 +48,10 @@ export function enqueueEdit(context: SyncContext, edit: Edit, rejectedItemId?: s
       if (!items.includes(item)) await persistItem(context, item);
     }
     context.store.dispatch(replicaChanged({ items: [...earlierItems, newItem], visibleChunks: chunks }));
+
+    // The edit is already stored, so a failure here must not reject it. The next start deletes what remains.
+    const droppedPhotoIds = replacedItem?.photoIds.filter((photoId) => !newItem.photoIds.includes(photoId)) ?? [];
+    await Promise.allSettled([context.photoFiles.deletePhotos(droppedPhotoIds)]);
     return { itemId: id, result: outcome.result ?? {} };
   });
 }

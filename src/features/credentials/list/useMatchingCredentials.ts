@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useFilteredTable } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
@@ -13,7 +13,7 @@ export function useMatchingCredentials({ status, type, query }: AccessCriteria) 
   const allCredentials = useFilteredTable('credentials');
   const rooms = useFilteredTable('rooms');
   const now = useAppSelector(selectNow);
-  const searchText = useDeferredValue(query.trim());
+  const searchText = query.trim();
 
   const filteredCredentials = useMemo(
     () =>
