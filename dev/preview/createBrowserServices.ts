@@ -47,6 +47,10 @@ export function createBrowserServices(): DeviceServices {
     },
     encodeJpeg: async (uri, options) => fetchBytes(await saveJpeg(uri, options)),
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    clearTemporaryFiles: () => undefined,
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? '' : colorScheme;
+    },
     callPhone: async (phone) => window.alert(`A phone would call ${phone}.`),
     openSettings: async () => window.alert('A phone would open Settings. Use the site settings of this browser.'),
   };

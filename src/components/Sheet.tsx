@@ -20,6 +20,8 @@ const MAX_HEIGHT_FRACTION = 0.85;
 
 interface SheetProps {
   title: string;
+  /** Leaves vertical drags to the content, such as a picker wheel. The handle still drags the sheet. */
+  hasNativeGestures?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -58,7 +60,7 @@ function useAndroidBackButton(onPress: () => void): void {
 }
 
 /** A bottom sheet that is open while it is mounted. It holds choices; text input belongs on a form screen. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, hasNativeGestures, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
@@ -68,12 +70,21 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      {/* A native View ignores `aria-modal`, so VoiceOver needs `accessibilityViewIsModal`. */}
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityViewIsModal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableContentPanningGesture={!hasNativeGestures}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
           backdropComponent={Backdrop}
           backgroundComponent={Background}

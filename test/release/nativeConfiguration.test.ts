@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { beforeAll, expect, it } from 'vitest';
 
 import chineseLocale from '../../assets/locales/zh.json';
+import { darkColors, lightColors } from '../../src/theme/colors';
 
 let android, ios;
 
@@ -49,4 +50,23 @@ it("raises the size of Android's AsyncStorage", () => {
     key: 'AsyncStorage_db_size_in_MB',
     value: '1024',
   });
+});
+
+it.each([
+  ['colors', lightColors.primary],
+  ['colorsNight', darkColors.primary],
+])("has the theme's primary colour as the accent in Android's %s", (resourceName, expectedColor) => {
+  expect(android[resourceName].resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: expectedColor });
+});
+
+it("applies the accent to Android's dialogs and text cursor", () => {
+  const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+
+  expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
+});
+
+it('keeps the Android activity when the appearance changes', () => {
+  const [activity] = android.manifest.manifest.application[0].activity;
+
+  expect(activity.$['android:configChanges'].split('|')).toContain('uiMode');
 });

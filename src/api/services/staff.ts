@@ -24,12 +24,12 @@ export async function withdrawInvitation(client: ApiClient, invitationId: string
 }
 
 export async function acceptInvitation(client: ApiClient, invitationId: string) {
-  const { data } = await client.post<SessionResponse>(`/invitations/${invitationId}/accept`);
+  const { data } = await client.post<SessionResponse>(`/invitations/${invitationId}/accept`, {});
   return data;
 }
 
 export async function declineInvitation(client: ApiClient, invitationId: string): Promise<void> {
-  await client.post(`/invitations/${invitationId}/decline`);
+  await client.post(`/invitations/${invitationId}/decline`, {});
 }
 
 export async function fetchMemberAddresses(client: ApiClient) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -48,6 +49,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
     ...inputProps
   } = props;
   const { value, setValue, markTouched, registerInput, error: schemaError } = useField({ control, name });
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
@@ -72,6 +74,8 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
           }}
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // iOS number pads have no return key, and React Native labels its replacement in English only.
+          inputAccessoryViewButtonLabel={isLast ? t('common.done') : t('common.next')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...getReturnKeyProps(inputProps.multiline, isLast)}

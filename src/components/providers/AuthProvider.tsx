@@ -27,7 +27,7 @@ interface AuthContextValue {
 const AuthContext = createContext<AuthContextValue | null>(null);
 
 export function AuthProvider({ children }: { children: ReactNode }) {
-  const { apiBaseUrl, secureStorage, keyValueStorage } = useDevice();
+  const { apiBaseUrl, secureStorage, keyValueStorage, clearTemporaryFiles } = useDevice();
   const queryClient = useQueryClient();
   const [session, setSession] = useState<StoredSession | null | 'loading' | 'unreadable'>('loading');
   const isLoading = session === 'loading';
@@ -43,6 +43,8 @@ export function AuthProvider({ children }: { children: ReactNode }) {
   const startSession = async (response: SessionResponse) => {
     const ownMemberIds = response.memberships.map(({ memberId }) => memberId);
     await deleteCaches(keyValueStorage, ownMemberIds);
+    // After an expired token, the downloaded photos can belong to another account.
+    if (!session) await clearPhotoCache();
     const storedSession = await storeSession(secureStorage, response);
     queryClient.removeQueries();
     setSession(storedSession);
@@ -60,6 +62,7 @@ export function AuthProvider({ children }: { children: ReactNode }) {
     void Promise.allSettled([deleteSession(apiClient)]);
     await deleteCaches(keyValueStorage);
     await clearPhotoCache();
+    clearTemporaryFiles();
     await discardToken();
   };
 

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -7,6 +8,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 
+import { useDevice } from '@/hooks/useDevice';
 import { fontAssets } from '@/theme/fontAssets';
 import { createPaperTheme } from '@/theme/paperTheme';
 import { darkTheme, lightTheme, type Theme, ThemeContext } from '@/theme/themes';
@@ -23,10 +25,23 @@ function createNavigationTheme({ isDark, colors }: Theme) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
 }
 
-export function ThemeProvider({ children }: { children: ReactNode }) {
+/** The theme that the user chose. The choice also applies to system dialogs, the share sheet and the keyboard. */
+function usePreferredTheme(): Theme {
   const { appearance } = usePreferences();
+  const { setColorScheme } = useDevice();
   const systemAppearance = useColorScheme();
-  const theme = (appearance === 'system' ? systemAppearance : appearance) === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    if (appearance === 'system') return undefined;
+    setColorScheme(appearance);
+    return () => setColorScheme('unspecified');
+  }, [appearance, setColorScheme]);
+
+  return (appearance === 'system' ? systemAppearance : appearance) === 'dark' ? darkTheme : lightTheme;
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const theme = usePreferredTheme();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error the app still works, in the system font.
   const isReady = areFontsLoaded || fontError !== null;
@@ -42,6 +57,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
         <PaperProvider theme={createPaperTheme(theme)} settings={PAPER_SETTINGS}>
           {/* Every screen has a blue header, in both themes. */}
           <StatusBar style="light" />
+          {/* React Native styles Android's bar only at launch. `style` is the colour of its buttons. */}
+          <NavigationBar style={theme.isDark ? 'light' : 'dark'} />
           {children}
         </PaperProvider>
       </NavigationThemeProvider>

@@ -32,7 +32,7 @@ export interface JpegOptions {
   quality: number;
 }
 
-interface SharedFile {
+export interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;
@@ -62,6 +62,10 @@ export interface DeviceServices extends StorageServices {
   encodeJpeg: (uri: string, options: JpegOptions) => Promise<Uint8Array>;
   /** Deletes a file that the camera or a picker left in the cache directory. */
   deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** Deletes every photo and workbook that is still in the cache directory. */
+  clearTemporaryFiles: () => void;
+  /** Sets the appearance of system dialogs and the keyboard. `unspecified` follows the phone's setting. */
+  setColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
   callPhone: (phone: string) => Promise<void>;
   openSettings: () => Promise<void>;
 }

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -15,20 +15,31 @@ interface SystemPickerProps {
   onDismiss: () => void;
 }
 
-/** On Android the picker is a system dialog with its own buttons. */
+/**
+ * On Android the picker is a system dialog with its own buttons. It is opened once: the library's
+ * component opens it again whenever a callback changes, which resets the user's selection.
+ */
 function AndroidPicker({ mode, initialValue, onSelect, onDismiss }: SystemPickerProps) {
   const { t } = useTranslation();
-  return (
-    <DateTimePicker
-      mode={mode}
-      is24Hour
-      value={initialValue}
-      positiveButton={{ label: t('common.done') }}
-      negativeButton={{ label: t('common.cancel') }}
-      onValueChange={(_event, value) => onSelect(value)}
-      onDismiss={onDismiss}
-    />
+  const selectValue = useEffectEvent(onSelect);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      is24Hour: true,
+      value: initialValue,
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
+      onValueChange: (_event, value) => selectValue(value),
+      onDismiss,
+      onError: onDismiss,
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
 }
 
 /** On iOS the picker is a view, which reports every change. */
@@ -37,7 +48,7 @@ function IosPicker({ mode, title, initialValue, onSelect, onDismiss }: SystemPic
   const { colors, isDark } = useTheme();
   const [selectedValue, setSelectedValue] = useState(initialValue);
   return (
-    <Sheet title={title} onClose={onDismiss}>
+    <Sheet title={title} hasNativeGestures onClose={onDismiss}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}

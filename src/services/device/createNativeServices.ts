@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener as addNetworkListener, configure as configureNetInfo } from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { shareAsync } from 'expo-sharing';
-import { Linking, Share } from 'react-native';
+import { File } from 'expo-file-system';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Appearance, Linking, Share } from 'react-native';
 
 import type { DeviceServices } from './DeviceServices';
 import { expoCryptography } from './expoCryptography';
@@ -14,6 +12,15 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDocumentFiles } from './nativeDocumentFiles';
 import { NativeTimePicker } from './NativeTimePicker';
 import { saveJpeg } from './saveJpeg';
+import type { SecureStorage } from './storageServices';
+import { clearTemporaryFiles, deleteTemporaryEntry, pickDocument, shareFile } from './temporaryFiles';
+
+const secureStorage: SecureStorage = {
+  getItem: getItemAsync,
+  // With the default class, iOS copies an item to another phone through a backup and refuses a read while locked.
+  setItem: (key, value) => setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  removeItem: deleteItemAsync,
+};
 
 export function createNativeServices(): DeviceServices {
   const apiBaseUrl = getApiBaseUrl();
@@ -23,7 +30,7 @@ export function createNativeServices(): DeviceServices {
   return {
     apiBaseUrl,
     keyValueStorage: AsyncStorage,
-    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    secureStorage,
     cryptography: expoCryptography,
     documentFiles: nativeDocumentFiles,
     DatePicker: NativeDatePicker,
@@ -38,25 +45,15 @@ export function createNativeServices(): DeviceServices {
     async shareText(message) {
       await Share.share({ message });
     },
-    async shareFile({ name, mimeType, bytes }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
-      file.write(bytes);
-      await shareAsync(file.uri, { mimeType });
-    },
-    async pickDocument() {
-      const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-      if (!asset) return null;
-      const file = new File(asset.uri);
-      return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
-    },
+    shareFile,
+    pickDocument,
     async encodeJpeg(uri, options) {
       const file = new File(await saveJpeg(uri, options));
-      const bytes = await file.bytes();
-      file.delete();
-      return bytes;
+      return file.bytes().finally(() => deleteTemporaryEntry(file));
     },
-    deleteTemporaryFile: async (uri) => new File(uri).delete(),
+    deleteTemporaryFile: async (uri) => deleteTemporaryEntry(new File(uri)),
+    clearTemporaryFiles,
+    setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
     callPhone: (phone) => Linking.openURL(`tel:${phone}`),
     openSettings: () => Linking.openSettings(),
   };

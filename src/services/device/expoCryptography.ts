@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -25,7 +26,8 @@ export const expoCryptography: Cryptography = {
     return sealedData.combined('base64');
   },
   async decryptText(key, ciphertext) {
-    const sealedData = AESSealedData.fromCombined(ciphertext);
+    // The types allow base64 here, but the Android module accepts only bytes.
+    const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
     return new TextDecoder().decode(await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'base64')));
   },
 };

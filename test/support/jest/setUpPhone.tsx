@@ -26,6 +26,8 @@ function createTestDevice(apiBaseUrl, reconnectListeners) {
     pickDocument: createAction(),
     encodeJpeg: createAction(),
     deleteTemporaryFile: createAction(),
+    clearTemporaryFiles: jest.fn(),
+    setColorScheme: jest.fn(),
     callPhone: createAction(),
     openSettings: createAction(),
   };
@@ -46,6 +48,12 @@ export function setUpPhone() {
     async restartApp(url = '/') {
       await screen.unmountAsync();
       await phone.startApp(undefined, url);
+    },
+    /** Ends the app as the system does: the cleanup of its effects changes no stored value. */
+    async terminateApp() {
+      const storedEntries = [...phone.device.storedValues];
+      await screen.unmountAsync();
+      for (const [key, value] of storedEntries) phone.device.storedValues.set(key, value);
     },
     goOffline() {
       phone.network.mode = 'offline';

@@ -1,7 +1,7 @@
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -33,6 +33,7 @@ export function AddPhotoTile({ maxCount, onAdd }: AddPhotoTileProps) {
   const { takePhoto, choosePhotos } = usePhotoPicker(maxCount);
   const [overlay, setOverlay] = useState<'sources' | 'cameraDenied' | null>(null);
   const closeOverlay = () => setOverlay(null);
+  const restartWarning = Platform.OS === 'ios' ? `\n\n${t('access.camera.restartWarning')}` : '';
 
   const addition = useAction((pickPhotos: () => Promise<string[]>) => {
     closeOverlay();
@@ -84,7 +85,7 @@ export function AddPhotoTile({ maxCount, onAdd }: AddPhotoTileProps) {
           icon="camera"
           tone="warning"
           title={t('repairs.photo.cameraDenied')}
-          message={t('repairs.photo.cameraDeniedMessage')}
+          message={t('repairs.photo.cameraDeniedMessage') + restartWarning}
           confirmLabel={t('repairs.photo.openSettings')}
           onConfirm={openSettings}
           onClose={closeOverlay}

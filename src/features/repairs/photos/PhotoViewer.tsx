@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -36,6 +37,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
       aria-label={t('repairs.field.photos')}
       onRequestClose={onClose}
     >
+      <NavigationBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
         <Gallery

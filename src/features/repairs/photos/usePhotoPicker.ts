@@ -17,19 +17,27 @@ export function usePhotoPicker(maxCount: number) {
   const device = useDevice();
   const { photoFiles } = useMemberSession();
 
-  async function savePhotos({ assets }: ImagePickerResult): Promise<string[]> {
+  async function savePhotos(assets: ImageFile[]): Promise<string[]> {
     const photoIds: string[] = [];
     // Older Android pickers ignore `selectionLimit`.
-    for (const asset of (assets ?? []).slice(0, maxCount)) {
+    for (const asset of assets.slice(0, maxCount)) {
       const bytes = await compressPhoto(device, asset.uri, { width: getScaledWidth(asset) }, LIMITS.repairPhotoBytes);
       photoIds.push(await photoFiles.savePhoto(bytes));
     }
     return photoIds;
   }
 
+  /** The picker's copies are full-size and keep their location data, so they are deleted even after a failure. */
+  function importPhotos(result: ImagePickerResult): Promise<string[]> {
+    const assets = result.assets ?? [];
+    return savePhotos(assets).finally(() => {
+      for (const { uri } of assets) void device.deleteTemporaryFile(uri);
+    });
+  }
+
   return {
-    takePhoto: () => launchCameraAsync().then(savePhotos),
+    takePhoto: () => launchCameraAsync().then(importPhotos),
     choosePhotos: () =>
-      launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: maxCount }).then(savePhotos),
+      launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: maxCount }).then(importPhotos),
   };
 }
