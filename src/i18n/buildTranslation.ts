@@ -4,6 +4,7 @@ import { access } from './strings/access';
 import { activity } from './strings/activity';
 import { auth } from './strings/auth';
 import { checkIn } from './strings/checkIn';
+import { checkInDraft } from './strings/checkInDraft';
 import { common } from './strings/common';
 import { communities } from './strings/communities';
 import { credentials } from './strings/credentials';
@@ -29,6 +30,7 @@ export function buildTranslation(language: Language) {
     activity: activity[language],
     auth: auth[language],
     checkIn: checkIn[language],
+    checkInDraft: checkInDraft[language],
     common: common[language],
     communities: communities[language],
     credentials: credentials[language],

@@ -9,6 +9,11 @@ export const STORAGE_KEYS = {
   outboxPrefix: `${PREFIX}.outbox.`,
 };
 
+/** Under the member's cache prefix, so that sign-out and deactivation delete the draft with the cache. */
+export function getCheckInDraftKey(memberId: string): string {
+  return `${STORAGE_KEYS.cachePrefix}${memberId}.check-in-draft`;
+}
+
 export const SECURE_STORAGE_KEYS = {
   session: `${PREFIX}.session`,
   outboxEncryptionKey: `${PREFIX}.outbox-key`,

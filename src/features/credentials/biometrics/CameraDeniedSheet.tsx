@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -10,9 +11,16 @@ import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
 
+import { SaveDraftContext } from './SaveDraftContext';
+
 export function CameraDeniedSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const openingSettings = useAction(useDevice().openSettings);
+  const { openSettings } = useDevice();
+  const saveDraft = useContext(SaveDraftContext);
+  const openingSettings = useAction(async () => {
+    await saveDraft?.();
+    await openSettings();
+  });
   return (
     <Sheet title={t('access.camera.denied')} onClose={onClose}>
       <Card>
@@ -20,7 +28,7 @@ export function CameraDeniedSheet({ onClose }: { onClose: () => void }) {
         <Text variant="small" align="center">
           {t('access.camera.deniedMessage')}
         </Text>
-        {Platform.OS === 'ios' && (
+        {Platform.OS === 'ios' && !saveDraft && (
           <Text variant="caption" color="muted" align="center">
             {t('access.camera.restartWarning')}
           </Text>

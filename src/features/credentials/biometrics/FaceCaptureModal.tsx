@@ -1,4 +1,5 @@
 import type { CameraType } from 'expo-camera';
+import { NavigationBar } from 'expo-navigation-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal } from 'react-native';
@@ -45,6 +46,7 @@ export function FaceCaptureModal({ holderName, onCapture, onClose }: FaceCapture
       aria-label={t('access.camera.title')}
       onRequestClose={onClose}
     >
+      <NavigationBar style="light" />
       <ThemeContext value={darkTheme}>
         <Screen>
           <ScreenHeader title={t('access.camera.title')} subtitle={holderName} onClose={onClose} />

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,11 +16,6 @@ interface FaceReviewProps {
   onAccept: () => Promise<void>;
 }
 
-function encodeDataUri(jpegBytes: Uint8Array): string {
-  const binaryText = Array.from(jpegBytes, (byte) => String.fromCharCode(byte)).join('');
-  return `data:image/jpeg;base64,${btoa(binaryText)}`;
-}
-
 /** Shows the photo from memory and uncached, so that one which is not accepted leaves no file. */
 export function FaceReview({ holderName, jpegBytes, onRetake, onAccept }: FaceReviewProps) {
   const { t } = useTranslation();
@@ -28,7 +24,7 @@ export function FaceReview({ holderName, jpegBytes, onRetake, onAccept }: FaceRe
     <>
       <PhotoFrame title={t('access.camera.review')} hint={t('access.camera.reviewHint')}>
         <Image
-          source={{ uri: encodeDataUri(jpegBytes) }}
+          source={{ uri: `data:image/jpeg;base64,${fromByteArray(jpegBytes)}` }}
           cachePolicy="none"
           accessible
           accessibilityLabel={t('access.camera.photoOf', { name: holderName })}

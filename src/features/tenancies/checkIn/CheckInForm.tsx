@@ -10,13 +10,16 @@ import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { useAction } from '@/hooks/useAction';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 
+import { SaveDraftContext } from '../../credentials/biometrics/SaveDraftContext';
 import { RevocationWarning } from '../../credentials/RevocationWarning';
 import { RoomPicker } from '../../rooms/RoomPicker';
-import type { LeaseFields, TenantFields } from '../tenancyFormSchemas';
+import { type LeaseFields, leaseFormSchema, type TenantFields, tenantFormSchema } from '../tenancyFormSchemas';
 import { AccessStep } from './AccessStep';
+import type { CheckInValues } from './draftStorage';
 import { LeaseStep, useLeaseTermError } from './LeaseStep';
 import { StepIndicator } from './StepIndicator';
 import { TenantStep } from './TenantStep';
+import { useSaveDraft } from './useCheckInDraft';
 import { type CheckInPayload, useCheckInForms } from './useCheckInForms';
 
 /** The present step, with the valid results of the steps before it. */
@@ -25,18 +28,31 @@ type Progress =
   | { step: 'lease'; tenant: TenantFields }
   | { step: 'access'; tenant: TenantFields; lease: LeaseFields };
 
+/** A draft is saved in the access step, and resumes there while the steps before it are still valid. */
+function getInitialProgress(draftValues: CheckInValues | undefined): Progress {
+  const tenant = draftValues && tenantFormSchema.safeParse(draftValues.tenant).data;
+  const lease = draftValues && leaseFormSchema.safeParse(draftValues.lease).data;
+  return tenant && lease ? { step: 'access', tenant, lease } : { step: 'tenant' };
+}
+
 interface CheckInFormProps {
   room: Room;
   rejectedPayload: CheckInPayload | undefined;
+  draftValues: CheckInValues | undefined;
   onRoomChange: (roomId: string) => void;
   onSubmit: (payload: CheckInPayload) => Promise<void>;
 }
 
-export function CheckInForm({ room, rejectedPayload, onRoomChange, onSubmit }: CheckInFormProps) {
+export function CheckInForm({ room, rejectedPayload, draftValues, onRoomChange, onSubmit }: CheckInFormProps) {
   const { t } = useTranslation();
   const location = useRoomLocation(room.id);
-  const { tenantForm, leaseForm, access, buildPayload } = useCheckInForms(room, rejectedPayload);
-  const [progress, setProgress] = useState<Progress>({ step: 'tenant' });
+  const { tenantForm, leaseForm, access, getValues, buildPayload } = useCheckInForms(
+    room,
+    rejectedPayload,
+    draftValues,
+  );
+  const saveDraft = useSaveDraft(room.id, getValues);
+  const [progress, setProgress] = useState(() => getInitialProgress(draftValues));
   const [isPickingRoom, setIsPickingRoom] = useState(false);
   const termError = useLeaseTermError(leaseForm);
   const { isDirty } = useFormState({ control: tenantForm.control });
@@ -46,7 +62,7 @@ export function CheckInForm({ room, rejectedPayload, onRoomChange, onSubmit }: C
     else setProgress(progress.step === 'access' ? { step: 'lease', tenant: progress.tenant } : { step: 'tenant' });
   }
   const leaveGuard = useLeaveGuard({
-    isGuarded: isDirty,
+    isGuarded: isDirty || draftValues !== undefined,
     onStepBack: isPickingRoom || progress.step !== 'tenant' ? stepBack : undefined,
   });
 
@@ -114,7 +130,11 @@ export function CheckInForm({ room, rejectedPayload, onRoomChange, onSubmit }: C
       <RevocationWarning roomId={room.id} />
       {progress.step === 'tenant' && <TenantStep control={tenantForm.control} />}
       {progress.step === 'lease' && <LeaseStep form={leaseForm} />}
-      {progress.step === 'access' && <AccessStep access={access} tenant={progress.tenant} lease={progress.lease} />}
+      {progress.step === 'access' && (
+        <SaveDraftContext value={saveDraft}>
+          <AccessStep access={access} tenant={progress.tenant} lease={progress.lease} />
+        </SaveDraftContext>
+      )}
       {leaveGuard.dialog}
     </FormLayout>
   );

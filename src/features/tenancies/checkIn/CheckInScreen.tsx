@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { DetailScreen } from '@/components/layout/DetailScreen';
+import { Skeleton } from '@/components/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
@@ -10,6 +12,7 @@ import { useShowIssuedAccess } from '../../credentials/issue/useShowIssuedAccess
 import { PasscodeReveal } from '../../credentials/PasscodeReveal';
 import { RoomPicker } from '../../rooms/RoomPicker';
 import { CheckInForm } from './CheckInForm';
+import { useDraftValues } from './useCheckInDraft';
 import type { CheckInPayload } from './useCheckInForms';
 
 function selectRoom(roomId: string): void {
@@ -24,6 +27,7 @@ export function CheckInScreen() {
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();
   const room = useRetainedRecord('rooms', roomId);
   const rejectedItem = useRejectedItem('checkInTenant');
+  const { draftValues, isLoading } = useDraftValues();
   const { revealed, showIssuedAccess } = useShowIssuedAccess();
 
   async function checkInTenant(payload: CheckInPayload): Promise<void> {
@@ -38,6 +42,13 @@ export function CheckInScreen() {
   }
 
   if (revealed) return <PasscodeReveal title={t('checkIn.done')} {...revealed} />;
+  if (isLoading) {
+    return (
+      <DetailScreen title={t('checkIn.title')} isExtended={false}>
+        <Skeleton />
+      </DetailScreen>
+    );
+  }
   if (!room) {
     return <RoomPicker title={t('checkIn.chooseRoom')} status="vacant" onSelect={selectRoom} onClose={closeScreen} />;
   }
@@ -45,6 +56,7 @@ export function CheckInScreen() {
     <CheckInForm
       room={room}
       rejectedPayload={rejectedItem?.payload}
+      draftValues={draftValues}
       onRoomChange={selectRoom}
       onSubmit={checkInTenant}
     />

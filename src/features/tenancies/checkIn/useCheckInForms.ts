@@ -7,14 +7,22 @@ import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
 import { type LeaseFields, leaseFormSchema, type TenantFields, tenantFormSchema } from '../tenancyFormSchemas';
+import type { CheckInValues } from './draftStorage';
 import { useOccupantAccess } from './useOccupantAccess';
 
 export type CheckInPayload = OperationPayload<'checkInTenant'>;
 
 const DEFAULT_TERM_MONTHS = 12;
 
-/** The forms of the three steps. `rejectedPayload` restores the input and the ids of a rejected check-in. */
-export function useCheckInForms(room: Room, rejectedPayload: CheckInPayload | undefined) {
+/**
+ * The forms of the three steps. `rejectedPayload` restores the input and the ids of a rejected check-in.
+ * `draftValues` is later input, and takes precedence.
+ */
+export function useCheckInForms(
+  room: Room,
+  rejectedPayload: CheckInPayload | undefined,
+  draftValues: CheckInValues | undefined,
+) {
   const today = useAppSelector(selectToday);
   const { createId } = useDevice().cryptography;
   const rejectedTenant = rejectedPayload?.tenant;
@@ -29,6 +37,7 @@ export function useCheckInForms(room: Room, rejectedPayload: CheckInPayload | un
         ? maskResidentId(rejectedTenant.idNumber)
         : (rejectedTenant?.idNumber ?? ''),
     occupants: String(rejectedPayload?.occupants ?? 1),
+    ...draftValues?.tenant,
   });
   const leaseForm = useZodForm(leaseFormSchema, {
     startDate: rejectedPayload?.startDate ?? today,
@@ -36,8 +45,13 @@ export function useCheckInForms(room: Room, rejectedPayload: CheckInPayload | un
     rent: rejectedPayload ? formatAmount(rejectedPayload.rent) : roomRent,
     deposit: rejectedPayload ? formatAmount(rejectedPayload.deposit) : roomRent,
     checkInMeterNote: rejectedPayload?.checkInMeterNote ?? '',
+    ...draftValues?.lease,
   });
-  const access = useOccupantAccess(rejectedPayload);
+  const access = useOccupantAccess(rejectedPayload, draftValues?.occupants);
+
+  function getValues(): CheckInValues {
+    return { tenant: tenantForm.getValues(), lease: leaseForm.getValues(), ...access.form.getValues() };
+  }
 
   /** Resolves to null when the access step is invalid. */
   async function buildPayload(tenantFields: TenantFields, lease: LeaseFields): Promise<CheckInPayload | null> {
@@ -54,5 +68,5 @@ export function useCheckInForms(room: Room, rejectedPayload: CheckInPayload | un
     };
   }
 
-  return { tenantForm, leaseForm, access, buildPayload };
+  return { tenantForm, leaseForm, access, getValues, buildPayload };
 }

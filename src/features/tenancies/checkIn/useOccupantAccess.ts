@@ -9,6 +9,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useFacePhotoCleanup } from '../../credentials/biometrics/useFacePhotoCleanup';
 import { accessChoiceSchema, buildRequest, listPhotoIds } from '../../credentials/issue/accessChoice';
 import type { TenantFields } from '../tenancyFormSchemas';
+import type { CheckInValues } from './draftStorage';
 import { groupRequestsByOccupant, restoreOccupants } from './restoreOccupants';
 
 /** A record of consent must name the person who gave it. */
@@ -22,11 +23,14 @@ const occupantSchema = z
 const formSchema = z.object({ occupants: z.array(occupantSchema) });
 
 /** The state of the access step. `rejectedPayload` restores the input and the ids of a rejected check-in. */
-export function useOccupantAccess(rejectedPayload: OperationPayload<'checkInTenant'> | undefined) {
+export function useOccupantAccess(
+  rejectedPayload: OperationPayload<'checkInTenant'> | undefined,
+  draftOccupants: CheckInValues['occupants'] | undefined,
+) {
   const { t } = useTranslation();
   const { createId, getRandomBytes } = useDevice().cryptography;
   const rejectedRequests = rejectedPayload && groupRequestsByOccupant(rejectedPayload);
-  const form = useZodForm(formSchema, { occupants: restoreOccupants(rejectedRequests) });
+  const form = useZodForm(formSchema, { occupants: draftOccupants ?? restoreOccupants(rejectedRequests) });
   const photoIds = useWatch({
     control: form.control,
     name: 'occupants',
