@@ -7,6 +7,7 @@ import { useAppSelector } from '@/redux/hooks';
 import { DeactivatedScreen } from '../auth/DeactivatedScreen';
 import { useLanguageSync } from '../settings/useLanguageSync';
 import { FirstSyncScreen } from '../sync/FirstSyncScreen';
+import { ScreenTouchGuard } from './ScreenTouchGuard';
 
 /** Screens inside the stack can rely on `selectProfile`. */
 function MemberStack() {
@@ -15,7 +16,7 @@ function MemberStack() {
   useLanguageSync();
   if (isDeactivated) return <DeactivatedScreen />;
   if (!hasProfile) return <FirstSyncScreen />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={(props) => <ScreenTouchGuard {...props} />} />;
 }
 
 export function MemberLayout() {
