@@ -106,7 +106,7 @@ describe('a credential', () => {
     await pressButton('Revoke');
     phone.goOffline();
     await pressButton('Revoke access');
-    await screen.findByText('The door still opens until this is sent.');
+    await screen.findByText('They can still get in until this phone syncs.');
 
     phone.goOnline();
 

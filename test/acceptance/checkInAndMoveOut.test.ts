@@ -238,7 +238,7 @@ describe('move-out', () => {
 
     await pressButton('Share');
 
-    expect(phone.device.shareText).toHaveBeenCalledWith(expect.stringContaining('To return: ¥2,500'));
+    expect(phone.device.shareText).toHaveBeenCalledWith(expect.stringContaining('Deposit refund: ¥2,500'));
   });
 
   it('says that the door still opens while the move-out is queued', async () => {
@@ -246,7 +246,7 @@ describe('move-out', () => {
 
     await pressButton('Confirm move-out');
 
-    expect(await screen.findAllByText('The door still opens until this is sent.')).not.toHaveLength(0);
+    expect(await screen.findAllByText('They can still get in until this phone syncs.')).not.toHaveLength(0);
   });
 
   it('raises the red alert on Home when the door does not confirm', async () => {

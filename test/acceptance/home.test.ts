@@ -90,7 +90,7 @@ it('shows a notice while the door has not confirmed new dates', async () => {
 
   await phone.startApp(manager);
 
-  expect(await screen.findByText('Building A · 101 · 1 credential may still have the old dates')).toBeOnTheScreen();
+  expect(await screen.findByText('Building A · 101 · 1 update is waiting')).toBeOnTheScreen();
 });
 
 it("ends the red alert when an imported tenant's old access is recorded as removed", async () => {
@@ -102,7 +102,7 @@ it("ends the red alert when an imported tenant's old access is recorded as remov
   await pressButton(/Li Na/);
   await pressButton('Record as removed');
   await pressButton('Yes, it is removed');
-  await screen.findByText('No access of theirs opens the door.');
+  await screen.findByText('They can no longer open the door.');
   await pressButton('Done');
   await pressButton('Back');
 

@@ -167,7 +167,7 @@ describe('corrections', () => {
     await enterText('ID number', ID_NUMBER);
     await pressButton('Save');
 
-    expect(await screen.findByText('The phone number is missing.')).toBeOnTheScreen();
+    expect(await screen.findByText('No phone number yet.')).toBeOnTheScreen();
   });
 });
 

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { QueuedBadge } from '@/components/QueuedBadge';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePermission } from '@/hooks/usePermission';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { spacing } from '@/theme';
@@ -17,13 +18,14 @@ import { formatOccupancy, useRoomCounts } from './useRoomCounts';
 
 export function CommunityCard({ community }: { community: CachedRecord<'communities'> }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const counts = useRoomCounts(community.id);
   const hasMenu = usePermission('manageProperties');
   return (
     <View>
       <Card onPress={() => router.push(`/community/${community.id}`)}>
-        <Row gap="md" style={hasMenu && styles.besideMenu}>
-          <IconTile icon="business" />
+        <Row gap="md" align="flex-start" style={hasMenu && styles.besideMenu}>
+          {!isNarrow && <IconTile icon="business" />}
           <Column isFlexible>
             <Text variant="heading" numberOfLines={2}>
               {community.name}
@@ -32,7 +34,9 @@ export function CommunityCard({ community }: { community: CachedRecord<'communit
               {[community.city, t('communities.roomCount', { count: counts.total })].filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          {community.isQueued ? <QueuedBadge /> : <Text variant="title">{formatOccupancy(counts)}</Text>}
+          <Row style={styles.occupancy}>
+            {community.isQueued ? <QueuedBadge /> : <Text variant="title">{formatOccupancy(counts)}</Text>}
+          </Row>
         </Row>
         <OccupancyBar counts={counts} />
         <Text variant="caption" color="muted">
@@ -49,5 +53,6 @@ export function CommunityCard({ community }: { community: CachedRecord<'communit
 
 const styles = StyleSheet.create({
   besideMenu: { paddingRight: spacing.xxl },
+  occupancy: { minHeight: 40 },
   menu: { position: 'absolute', top: 14, right: spacing.xs },
 });

@@ -12,13 +12,14 @@ import { formatOccupancy, useRoomCounts } from './useRoomCounts';
 export function CommunitySummary({ community }: { community: CachedRecord<'communities'> }) {
   const { t } = useTranslation();
   const counts = useRoomCounts(community.id);
+  const { occupied, total } = counts;
   return (
     <Card>
       <Row gap="md">
         <Text variant="number">{formatOccupancy(counts)}</Text>
         <Column isFlexible>
           <Text variant="small" color="muted">
-            {counts.total > 0 ? t('communities.occupiedOfTotal', counts) : t('communities.noRoomsYet')}
+            {total > 0 ? t('communities.occupiedOfTotal', { occupied, count: total }) : t('communities.noRoomsYet')}
           </Text>
         </Column>
         {community.isQueued && <QueuedBadge />}

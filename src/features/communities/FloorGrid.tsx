@@ -1,4 +1,3 @@
-import { compareNaturally } from '@lintel/domain';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,41 +11,28 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
+import { buildGridRows, getColumnCount, type GridRow } from './gridRows';
 import { RoomTile } from './RoomTile';
-
-interface GridRow {
-  floor: number;
-  isFirstOfFloor: boolean;
-  rooms: CachedRecord<'rooms'>[];
-}
-
-/** Top floor first, as in the building. A floor with many rooms takes several rows. */
-function buildGridRows(rooms: CachedRecord<'rooms'>[], columnCount: number): GridRow[] {
-  const sortedRooms = [...rooms].sort(
-    (first, second) => second.floor - first.floor || compareNaturally(first.number, second.number),
-  );
-  const rows: GridRow[] = [];
-  for (const room of sortedRooms) {
-    const lastRow = rows.at(-1);
-    if (lastRow?.floor === room.floor && lastRow.rooms.length < columnCount) lastRow.rooms.push(room);
-    else rows.push({ floor: room.floor, isFirstOfFloor: lastRow?.floor !== room.floor, rooms: [room] });
-  }
-  return rows;
-}
 
 /** One building's rooms by floor. `children` scroll with the grid, above it. */
 export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[]; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const refreshControl = usePullToRefresh({ isOnHeader: true });
-  const columnCount = useIsNarrow() ? 3 : 4;
+  const columnCount = getColumnCount(rooms, useIsNarrow() ? 3 : 4);
   const rows = buildGridRows(rooms, columnCount);
+  const hasWrappedFloors = rows.some(({ isFirstOfFloor }) => !isFirstOfFloor);
 
   function renderRow({ item: row, index }: { item: GridRow; index: number }) {
     return (
       <Row
         align="stretch"
-        style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}
+        style={[
+          styles.row,
+          hasWrappedFloors && row.isFirstOfFloor && styles.floorStart,
+          index === 0 && styles.firstRow,
+          index === rows.length - 1 && styles.lastRow,
+        ]}
       >
         <Text variant="badge" color="muted" maxFontSizeMultiplier={1} style={styles.floor}>
           {row.isFirstOfFloor && t('rooms.floorShort', { floor: row.floor })}
@@ -87,6 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: 6,
     backgroundColor: colors.card,
   },
+  floorStart: { paddingTop: spacing.md },
   firstRow: { paddingTop: spacing.md, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastRow: { paddingBottom: spacing.md, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   floor: { minWidth: 28, alignSelf: 'center' },

@@ -15,7 +15,7 @@ export function NoCommunities() {
   }
   return (
     <EmptyState icon="business" title={t('communities.empty')} message={t('communities.emptyMessage')}>
-      <Button label={t('communities.createFirst')} icon="add" onPress={() => router.push('/community/new')} />
+      <Button label={t('communities.createFirst')} onPress={() => router.push('/community/new')} />
       <Button label={t('ledger.importTitle')} variant="text" isCompact onPress={() => router.push('/ledger')} />
     </EmptyState>
   );

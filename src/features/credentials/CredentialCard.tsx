@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, RowCard } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CredentialRow } from './CredentialRow';
@@ -10,6 +11,7 @@ import { CredentialRow } from './CredentialRow';
 /** The few credentials of one room or tenancy, with their live states. */
 export function CredentialCard({ credentials }: { credentials: CachedRecord<'credentials'>[] }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   if (credentials.length === 0) {
     return (
       <Card>
@@ -25,7 +27,7 @@ export function CredentialCard({ credentials }: { credentials: CachedRecord<'cre
   return (
     <RowCard>
       {sortedCredentials.map((credential) => (
-        <CredentialRow key={credential.id} credential={credential} />
+        <CredentialRow key={credential.id} credential={credential} isNarrow={isNarrow} />
       ))}
     </RowCard>
   );

@@ -10,7 +10,13 @@ import { CredentialIcon } from './CredentialIcon';
 import { getCredentialRoute } from './credentialRoutes';
 import { useCredentialDescription } from './useCredentialDescription';
 
-export function CredentialRow({ credential }: { credential: CachedRecord<'credentials'> }) {
+interface CredentialRowProps {
+  credential: CachedRecord<'credentials'>;
+  /** Omits the icon, so that the text fits beside the badge. */
+  isNarrow: boolean;
+}
+
+export function CredentialRow({ credential, isNarrow }: CredentialRowProps) {
   const { t } = useTranslation();
   const { typeName, end, explanation } = useCredentialDescription(credential);
   const validity = !isRevocationStarted(credential) && t('credentials.until', { date: end });
@@ -18,7 +24,7 @@ export function CredentialRow({ credential }: { credential: CachedRecord<'creden
     <ListRow
       title={typeName}
       details={[[credential.holderName, validity].filter(Boolean).join(' · '), explanation]}
-      leading={<CredentialIcon credential={credential} />}
+      leading={!isNarrow && <CredentialIcon credential={credential} />}
       trailing={<CredentialBadge credential={credential} />}
       onPress={() => router.push(getCredentialRoute(credential.id))}
     />

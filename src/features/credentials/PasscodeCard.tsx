@@ -40,7 +40,7 @@ export function PasscodeCard({ passcode, period, shareMessage, credential, isVoi
               variant="headline"
               color={isVoid ? 'neutral' : 'info'}
               maxFontSizeMultiplier={1.2}
-              style={styles.digit}
+              style={[styles.digit, isVoid && styles.voidDigit]}
             >
               {digit}
             </Text>
@@ -53,24 +53,18 @@ export function PasscodeCard({ passcode, period, shareMessage, credential, isVoi
         </Text>
         {credential && <CredentialBadge credential={credential} />}
       </Column>
-      <Row gap="md">
-        <Button
-          label={t('common.copy')}
-          icon="copy-outline"
-          variant="outline"
-          isFlexible
-          isDisabled={isVoid}
-          onPress={copyPasscode}
-        />
-        <Button
-          label={t('common.share')}
-          icon="share-outline"
-          variant="outline"
-          isFlexible
-          isDisabled={isVoid}
-          onPress={() => void shareText(shareMessage).catch(showError)}
-        />
-      </Row>
+      {!isVoid && (
+        <Row gap="md">
+          <Button label={t('common.copy')} icon="copy-outline" variant="outline" isFlexible onPress={copyPasscode} />
+          <Button
+            label={t('common.share')}
+            icon="share-outline"
+            variant="outline"
+            isFlexible
+            onPress={() => void shareText(shareMessage).catch(showError)}
+          />
+        </Row>
+      )}
     </Card>
   );
 }
@@ -85,4 +79,5 @@ const useStyles = createStylesHook(({ tones }) => ({
   },
   voidDigitBox: { backgroundColor: tones.neutral.fill },
   digit: { fontSize: 30, lineHeight: 40 },
+  voidDigit: { textDecorationLine: 'line-through' },
 }));

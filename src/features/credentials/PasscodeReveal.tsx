@@ -100,6 +100,9 @@ export function PasscodeReveal(props: RevealedPasscodes & { title: string }) {
           message={t('credentials.shownOnce')}
         />
       )}
+      {credential?.isQueued && !isOnline && (
+        <Banner tone="warning" icon="cloud-offline" title={t('sync.passcodeWaits')} />
+      )}
       <PasscodeCard
         passcode={passcode}
         period={period}
@@ -114,9 +117,6 @@ export function PasscodeReveal(props: RevealedPasscodes & { title: string }) {
           variant="outline"
           onPress={() => router.push(getCredentialRoute(credentialId, 'retryPasscode'))}
         />
-      )}
-      {credential?.isQueued && !isOnline && (
-        <Banner tone="warning" icon="cloud-offline" title={t('sync.passcodeWaits')} />
       )}
       {passcodes.length > 1 && (
         <Text variant="caption" color="muted" align="center">

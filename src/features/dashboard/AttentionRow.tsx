@@ -13,7 +13,7 @@ import { TenancyBadge } from '../tenants/TenancyBadge';
 import { useLeaseEndText } from '../tenants/useLeaseEndText';
 import { type AttentionItem, isTicket } from './useAttentionItems';
 
-function LeaseRow({ tenancy }: { tenancy: Tenancy }) {
+function LeaseRow({ tenancy, isNarrow }: { tenancy: Tenancy; isNarrow: boolean }) {
   const tenant = useTenant(tenancy);
   const location = useRoomLocation(tenancy.roomId);
   const leaseEndText = useLeaseEndText(tenancy);
@@ -23,12 +23,13 @@ function LeaseRow({ tenancy }: { tenancy: Tenancy }) {
       title={tenant?.name ?? ''}
       details={[location && formatRoomLabel(location), leaseEndText]}
       leading={<IconTile icon="calendar" tone={isOverdue ? 'danger' : 'info'} />}
-      trailing={isOverdue ? <TenancyBadge group="overdue" /> : undefined}
+      trailing={isOverdue && !isNarrow ? <TenancyBadge group="overdue" /> : undefined}
       onPress={() => router.push(`/tenant/${tenancy.id}`)}
     />
   );
 }
 
-export function AttentionRow({ item }: { item: AttentionItem }) {
-  return isTicket(item) ? <RepairRow ticket={item} /> : <LeaseRow tenancy={item} />;
+/** With `isNarrow`, a lease omits the badge that its text repeats. */
+export function AttentionRow({ item, isNarrow }: { item: AttentionItem; isNarrow: boolean }) {
+  return isTicket(item) ? <RepairRow ticket={item} /> : <LeaseRow tenancy={item} isNarrow={isNarrow} />;
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRecord } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
@@ -20,6 +21,7 @@ const FILTERS = ['all', ...ATTENTION_KINDS] as const;
 export function AttentionScreen() {
   const { t } = useTranslation();
   const community = useRecord('communities', useAppSelector(selectCommunityFilter));
+  const isNarrow = useIsNarrow();
   const itemsByKind = useAttentionItems();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const itemsByFilter = { all: Object.values(itemsByKind).flat(), ...itemsByKind };
@@ -30,7 +32,7 @@ export function AttentionScreen() {
       <RecordList
         items={itemsByFilter[filter]}
         compareItems={compareAttentionItems}
-        renderItem={(item) => <AttentionRow item={item} />}
+        renderItem={(item) => <AttentionRow item={item} isNarrow={isNarrow} />}
         header={
           <>
             <SyncBanner />

@@ -5,6 +5,7 @@ import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { takeSorted } from '@/services/takeSorted';
 
 import { ENDING_SOON_DAYS } from '../tenants/tenancyGroups';
@@ -16,6 +17,7 @@ const MAX_ROWS_PER_KIND = 2;
 
 export function AttentionSection() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const itemsByKind = useAttentionItems();
   const items = ATTENTION_KINDS.flatMap((kind) =>
     takeSorted(itemsByKind[kind], MAX_ROWS_PER_KIND, compareAttentionItems),
@@ -27,7 +29,7 @@ export function AttentionSection() {
     >
       <RowCard>
         {items.map((item) => (
-          <AttentionRow key={item.id} item={item} />
+          <AttentionRow key={item.id} item={item} isNarrow={isNarrow} />
         ))}
         {items.length === 0 && (
           <ListRow

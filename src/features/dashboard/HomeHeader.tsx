@@ -22,7 +22,9 @@ export function HomeHeader() {
   const { member } = useAppSelector(selectProfile);
   const isLoading = useAppSelector(selectIsLoading);
   const counts = useRoomCounts(useAppSelector(selectCommunityFilter));
-  const roomSummary = counts.total > 0 ? t('dashboard.occupiedRooms', counts) : t('communities.noRoomsYet');
+  const { occupied, total } = counts;
+  const roomSummary =
+    total > 0 ? t('dashboard.occupiedRooms', { occupied, count: total }) : t('communities.noRoomsYet');
   return (
     <GradientHeader isHero style={styles.header}>
       <View style={styles.skyline}>

@@ -34,9 +34,9 @@ export function HomeScreen() {
         <RevocationAlert />
         <SyncBanner />
         <UnconfirmedDatesNotice />
+        {!isLoading && !hasCommunities && <NoCommunities />}
         {isLoading ? <Skeleton /> : <CountCards />}
         {hasCommunities && <AttentionSection />}
-        {!isLoading && !hasCommunities && <NoCommunities />}
       </Column>
     </HomeLayout>
   );

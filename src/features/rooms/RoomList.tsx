@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoResults } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFilteredTable } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectChunks } from '@/redux/selectors';
@@ -31,6 +32,7 @@ interface RoomListProps {
 /** The rooms of the selected community. */
 export function RoomList({ status, query, onSelect, header, emptyAction }: RoomListProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const chunks = useAppSelector(selectChunks);
   const allRooms = useFilteredTable('rooms');
   const compareRooms = useCompareRooms();
@@ -48,7 +50,7 @@ export function RoomList({ status, query, onSelect, header, emptyAction }: RoomL
     <RecordList
       items={rooms}
       compareItems={compareRooms}
-      renderItem={(room) => <RoomRow room={room} onPress={onSelect} />}
+      renderItem={(room) => <RoomRow room={room} isNarrow={isNarrow} onPress={onSelect} />}
       header={header}
       emptyState={
         query.trim() ? (

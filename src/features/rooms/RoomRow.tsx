@@ -9,7 +9,14 @@ import type { CachedRecord } from '@/services/sync/chunks';
 
 import { useRoomState } from './useRoomState';
 
-export function RoomRow({ room, onPress }: { room: CachedRecord<'rooms'>; onPress: (roomId: string) => void }) {
+interface RoomRowProps {
+  room: CachedRecord<'rooms'>;
+  /** Omits the icon, so that the text fits beside the badge. */
+  isNarrow: boolean;
+  onPress: (roomId: string) => void;
+}
+
+export function RoomRow({ room, isNarrow, onPress }: RoomRowProps) {
   const { t } = useTranslation();
   const location = useRoomLocation(room.id);
   const { label, tone, tenant } = useRoomState(room);
@@ -18,7 +25,7 @@ export function RoomRow({ room, onPress }: { room: CachedRecord<'rooms'>; onPres
     <ListRow
       title={location ? formatRoomLabel(location) : room.number}
       details={[[location?.community.name, tenant?.name ?? rent].filter(Boolean).join(' · ')]}
-      leading={<IconTile icon="bed" tone={tone} />}
+      leading={!isNarrow && <IconTile icon="bed" tone={tone} />}
       trailing={<StatusBadge label={label} tone={tone} />}
       onPress={() => onPress(room.id)}
     />

@@ -9,7 +9,9 @@ import { CommunitySelector } from '@/components/CommunitySelector';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SearchBar } from '@/components/SearchBar';
+import { Row } from '@/components/Stack';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
 
@@ -22,6 +24,7 @@ function openRoom(roomId: string): void {
 
 export function RoomsScreen() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const params = useLocalSearchParams<{ status?: string }>();
   const [status, setStatus] = useState(ROOM_STATUSES.find((candidate) => candidate === params.status) ?? 'vacant');
   const [query, setQuery] = useState('');
@@ -31,7 +34,7 @@ export function RoomsScreen() {
     <Screen>
       <ScreenHeader
         title={t('rooms.title')}
-        trailing={<CommunitySelector variant="solid" />}
+        trailing={!isNarrow && <CommunitySelector variant="solid" />}
         accessory={<SearchBar placeholder={t('rooms.search')} value={query} onChangeText={setQuery} />}
       />
       <RoomList
@@ -41,6 +44,11 @@ export function RoomsScreen() {
         header={
           <>
             <SyncBanner />
+            {isNarrow && (
+              <Row>
+                <CommunitySelector variant="solid" />
+              </Row>
+            )}
             <ChipScroller>
               {ROOM_STATUSES.map((option) => (
                 <Chip

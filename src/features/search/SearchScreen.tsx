@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useAppSelector } from '@/redux/hooks';
 import { selectChunks } from '@/redux/selectors';
 import { takeSorted } from '@/services/takeSorted';
@@ -39,10 +40,10 @@ function openRoom(roomId: string): void {
   router.push(`/room/${roomId}`);
 }
 
-function renderResult(entry: SearchEntry) {
+function renderResult(entry: SearchEntry, isNarrow: boolean) {
   switch (entry.kind) {
     case 'room':
-      return <RoomRow room={entry.room} onPress={openRoom} />;
+      return <RoomRow room={entry.room} isNarrow={isNarrow} onPress={openRoom} />;
     case 'tenant':
       return <TenantRow tenancy={entry.tenancy} isPhoneShown />;
     case 'holder':
@@ -52,6 +53,7 @@ function renderResult(entry: SearchEntry) {
 
 function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const chunks = useAppSelector(selectChunks);
   const compareRooms = useCompareRooms();
   const results = useMemo(() => searchRecords(chunks, query), [chunks, query]);
@@ -65,7 +67,7 @@ function SearchResults({ query }: { query: string }) {
     <RecordList
       items={isExpanded ? results : takeSorted(results, FIRST_ROW_COUNT, compareResults)}
       compareItems={compareResults}
-      renderItem={renderResult}
+      renderItem={(entry) => renderResult(entry, isNarrow)}
       header={
         results.length > 0 && (
           <Text variant="label" color="muted" aria-live="polite">

@@ -57,17 +57,19 @@ export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps) {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <Text variant="strong" numberOfLines={3}>
-            {t(`edits.${item.op}`, { name: item.subject.name })}
-          </Text>
-          <Text variant="caption" color="muted">
-            {[location && formatRoomAddress(location), formatAge(item.createdAt)].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        {rejection ? <StatusBadge label={t('sync.rejected')} tone="danger" /> : <QueuedBadge />}
-      </Row>
+      <Column gap="xs">
+        <Row gap="md">
+          <Column isFlexible>
+            <Text variant="strong" numberOfLines={3}>
+              {t(`edits.${item.op}`, { name: item.subject.name })}
+            </Text>
+          </Column>
+          {rejection ? <StatusBadge label={t('sync.rejected')} tone="danger" /> : <QueuedBadge />}
+        </Row>
+        <Text variant="caption" color="muted">
+          {[location && formatRoomAddress(location), formatAge(item.createdAt)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
       {explanations.some(Boolean) && (
         <Column gap="xs">
           {explanations.filter(Boolean).map((explanation, index) => (

@@ -111,7 +111,7 @@ export function LeaseCorrectionForm({ tenancy, initialFields, onSubmit }: LeaseC
             control={control}
             name="rent"
             label={t('checkIn.rent')}
-            hint={firstTerm && t('tenants.latestTerm')}
+            hint={firstTerm && t('tenants.correction.rentHint')}
           />
           <AmountField control={control} name="deposit" label={t('checkIn.deposit')} isLast />
         </FieldPair>

@@ -10,6 +10,7 @@ import {
 } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '@/components/Banner';
@@ -20,6 +21,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Section } from '@/components/Section';
+import { Row } from '@/components/Stack';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
@@ -74,18 +76,24 @@ export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormPro
       onSubmit={onSubmit}
     >
       <Card>
-        <DateField
-          control={control}
-          name="movedOutAt"
-          label={t('moveOut.date')}
-          error={dateError && t(`errors.${dateError}`)}
-        />
-        <AmountField
-          control={control}
-          name="depositDeduction"
-          label={t('moveOut.deduction')}
-          error={deductionError && t(`errors.${deductionError}`)}
-        />
+        <Row gap="md" align="flex-start" isWrapping>
+          <View style={styles.date}>
+            <DateField
+              control={control}
+              name="movedOutAt"
+              label={t('moveOut.date')}
+              error={dateError && t(`errors.${dateError}`)}
+            />
+          </View>
+          <View style={styles.deduction}>
+            <AmountField
+              control={control}
+              name="depositDeduction"
+              label={t('moveOut.deduction')}
+              error={deductionError && t(`errors.${deductionError}`)}
+            />
+          </View>
+        </Row>
         <TextField
           control={control}
           name="deductionReason"
@@ -111,3 +119,6 @@ export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormPro
     </FormScreen>
   );
 }
+
+// A Chinese date needs more than half of the row.
+const styles = StyleSheet.create({ date: { flexGrow: 1, minWidth: 190 }, deduction: { flexGrow: 1, flexBasis: 120 } });

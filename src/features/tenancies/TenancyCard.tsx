@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTenant } from '@/hooks/useTenancy';
 import { radius, spacing } from '@/theme';
 
@@ -18,6 +19,7 @@ import { LeaseProgress } from './LeaseProgress';
 export function TenancyCard({ tenancy }: { tenancy: Tenancy }) {
   const { t } = useTranslation();
   const tenant = useTenant(tenancy);
+  const separator = useIsNarrow() ? '\n' : ' · ';
   if (!tenant) return null;
   const occupants = t('rooms.occupantCount', { count: tenancy.occupants });
   const deposit = t('rooms.deposit', { amount: formatMoney(tenancy.deposit) });
@@ -33,7 +35,9 @@ export function TenancyCard({ tenancy }: { tenancy: Tenancy }) {
               </Text>
               <Icon name="chevron-forward" size={16} color="muted" />
             </Row>
-            <Text variant="caption" color="muted">{`${occupants} · ${deposit}`}</Text>
+            <Text variant="caption" color="muted">
+              {[occupants, deposit].join(separator)}
+            </Text>
           </Column>
         </Touchable>
         {tenant.phone !== null && <CallButton name={tenant.name} phone={tenant.phone} />}

@@ -1,7 +1,8 @@
 import { type CalendarDate, getPresetEndDate, type LeaseDates, TERM_PRESET_MONTHS } from '@lintel/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Stack';
 
 /** The preset whose term is exactly these dates. */
 export function findPresetMonths({ startDate, endDate }: LeaseDates) {
@@ -12,7 +13,7 @@ export function TermPresets({ onSelect, ...dates }: LeaseDates & { onSelect: (en
   const { t } = useTranslation();
   const selectedMonths = findPresetMonths(dates);
   return (
-    <ChipGroup label={t('checkIn.leaseTerm')}>
+    <Row role="radiogroup" aria-label={t('checkIn.leaseTerm')} gap="xs" justify="space-between" isWrapping>
       {TERM_PRESET_MONTHS.map((monthCount) => (
         <Chip
           key={monthCount}
@@ -21,6 +22,6 @@ export function TermPresets({ onSelect, ...dates }: LeaseDates & { onSelect: (en
           onPress={() => onSelect(getPresetEndDate(dates.startDate, monthCount))}
         />
       ))}
-    </ChipGroup>
+    </Row>
   );
 }

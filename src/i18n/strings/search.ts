@@ -4,7 +4,7 @@ export const search = defineStrings({
   en: {
     title: 'Search',
     placeholder: 'Room, tenant or phone',
-    prompt: 'Find anyone',
+    prompt: 'Find a room or a person',
     promptMessage: 'Type a room such as 301 or A-301, a name, or any part of a phone number. It works offline too.',
     noResultsMessage: 'Check the spelling, or try the last four digits of the phone number.',
     resultCount_one: '1 result',

@@ -27,9 +27,9 @@ export const tenants = defineStrings({
     incomplete: 'Incomplete',
     incompleteTitle: 'Details are incomplete',
     missing: {
-      phone: 'The phone number is missing.',
-      idNumber: 'The ID number is missing.',
-      both: 'The phone number and the ID number are missing.',
+      phone: 'No phone number yet.',
+      idNumber: 'No ID number yet.',
+      both: 'No phone or ID number yet.',
     },
     lease: 'Lease',
     term: 'Term',
@@ -50,11 +50,12 @@ export const tenants = defineStrings({
     pastEndDate: 'This date has passed, so the lease will be overdue and the door will not open.',
     correctLease: 'Correct lease',
     correction: {
-      purpose: 'For fixing a mistake. To add a new term, use Renew lease.',
+      purpose: 'Fix a mistake here. To extend the stay, renew the lease instead.',
       firstTermEnds: 'Choose a day before {{date}}, when the first term ends.',
       latestTermStarts: 'Choose {{date}} or later, when the latest term starts.',
       futureStartDate: 'The door will not open before this date.',
-      revokes: 'These dates revoke the access below. You can issue it again.',
+      revokes: 'Saving revokes this access. You can issue it again.',
+      rentHint: 'For the latest term',
     },
     renewal: {
       title: 'Renew lease',
@@ -67,7 +68,7 @@ export const tenants = defineStrings({
       higherRent: '{{difference}} more than now.',
       lowerRent: '{{difference}} less than now.',
       rentHint: '{{change}} The {{deposit}} deposit carries over.',
-      accessContinues: 'Door access carries on',
+      accessContinues: 'Door access is extended too',
       accessMessage:
         'The same passcodes, fingerprints and faces work until the new end date, once the door confirms it.',
       overridesStay:
@@ -124,11 +125,12 @@ export const tenants = defineStrings({
     pastEndDate: '该日期已过，租约将显示为逾期，门禁也无法开门。',
     correctLease: '更正租约',
     correction: {
-      purpose: '用于更正录入错误。如需增加新的租期，请办理续租。',
+      purpose: '仅用于更正录入错误，延长租期请办理续租。',
       firstTermEnds: '须早于首个租期的到期日（{{date}}）。',
       latestTermStarts: '不能早于最新租期的起租日（{{date}}）。',
       futureStartDate: '该日期之前门禁无法开门。',
-      revokes: '按此日期保存将收回以下门禁，之后可重新下发。',
+      revokes: '保存后将收回以下门禁，可重新下发',
+      rentHint: '仅适用于最新租期',
     },
     renewal: {
       title: '办理续租',

@@ -18,21 +18,27 @@ export function CredentialSummary({ credential }: { credential: CachedRecord<'cr
   const now = useAppSelector(selectNow);
   const { start, problem, explanation } = useCredentialDescription(credential);
   const status = getCredentialStatus(credential, now);
-  const statusMeaning =
-    status === 'active' && credential.validFrom > now
-      ? t('access.detail.notStarted', { date: start })
-      : t(`access.detail.meanings.${status}`);
+
+  function describeStatus(): string {
+    if (explanation && !problem) return explanation;
+    if (problem === 'validityUnconfirmed') return t('credentials.oldDatesApply');
+    if (status === 'active' && credential.validFrom > now) return t('access.detail.notStarted', { date: start });
+    return t(`access.detail.meanings.${status}`);
+  }
+
   return (
     <Card>
       <Row gap="md" aria-live="polite">
         <CredentialIcon credential={credential} />
-        <Column isFlexible>
-          <Text variant="heading">{credential.holderName}</Text>
+        <Column gap="xs" isFlexible>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="heading">{credential.holderName}</Text>
+            <CredentialBadge credential={credential} />
+          </Row>
           <Text variant="caption" color="muted">
-            {explanation && !problem ? explanation : statusMeaning}
+            {describeStatus()}
           </Text>
         </Column>
-        <CredentialBadge credential={credential} />
       </Row>
     </Card>
   );

@@ -5,6 +5,7 @@ import {
   type OperationPayload,
   type Tenancy,
 } from '@lintel/domain';
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -87,6 +88,7 @@ export function IssueCredentialForm({ tenancy, rejectedPayload, onSubmit }: Issu
           icon="calendar"
           title={t('access.issue.leaseOverdue')}
           message={t('access.issue.leaseOverdueMessage')}
+          onPress={() => router.push({ pathname: '/lease/renew', params: { tenancyId: tenancy.id } })}
         />
       )}
       <Card>

@@ -24,6 +24,12 @@ export function AccessFilterChips({ status, type, problemCount, onChange }: Acce
   return (
     <>
       <ChipScroller>
+        <Chip
+          label={typeOptions.find(({ value }) => value === type)?.label ?? t('access.type')}
+          trailingIcon="chevron-down"
+          isSelected={type !== null}
+          onPress={() => setIsChoosingType(true)}
+        />
         {STATUS_FILTERS.map((filter) => (
           <Chip
             key={filter}
@@ -32,12 +38,6 @@ export function AccessFilterChips({ status, type, problemCount, onChange }: Acce
             onPress={() => onChange({ status: filter })}
           />
         ))}
-        <Chip
-          label={typeOptions.find(({ value }) => value === type)?.label ?? t('access.type')}
-          trailingIcon="chevron-down"
-          isSelected={type !== null}
-          onPress={() => setIsChoosingType(true)}
-        />
       </ChipScroller>
       {isChoosingType && (
         <OptionSheet
