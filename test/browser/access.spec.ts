@@ -217,6 +217,9 @@ test('a visitor passcode queued for an empty room is rejected once it is let', a
   await app.pressRow(t('access.issue.forResident'));
   await app.waitForText(t('access.issue.leaseOverdueMessage'));
   await app.checkScreen('credential-issue-overdue');
+  await app.pressRow(t('access.issue.leaseOverdueMessage'));
+  await app.pressButton(t('tenants.renewal.confirm'));
+  await expect(app.findControl('button', t('access.issue.submit'))).toBeEnabled();
 });
 
 test('staff see a passcode without its actions', async ({ app, staff, t }) => {

@@ -54,6 +54,8 @@ test('from an empty organisation to a first room, with long names', async ({ app
   await app.enterText(t('rooms.rent'), '9999999.99');
   await app.checkScreen('room-new');
   await app.pressButton(t('common.save'));
+  await app.waitForText(t('rooms.floorShort', { floor: 120 }));
+  await app.checkScreen('community-long');
   await app.pressRow('12001-PENTHOUSE');
   await app.waitForText(t('rooms.readyToLet'));
   await app.pressButton(t('common.moreActions', { name: t('rooms.roomTitle', { number: '12001-PENTHOUSE' }) }));
@@ -71,4 +73,24 @@ test('from an empty organisation to a first room, with long names', async ({ app
   await app.enterText(t('communities.search'), 'Beijing');
   await app.waitForText(t('common.noResults'));
   await app.checkScreen('communities-no-results');
+});
+
+test('the only room is edited and deleted', async ({ app, server, t }) => {
+  const manager = await createManager(server.url);
+  await manager.createRooms(['101']);
+  const menuLabel = t('common.moreActions', { name: t('rooms.roomTitle', { number: '101' }) });
+  await app.open(manager, '/rooms');
+  await app.pressRow('Building A');
+  await app.pressButton(menuLabel);
+  await app.pressButton(t('rooms.edit'));
+  await app.enterText(t('rooms.rent'), '3200');
+  await app.checkScreen('room-edit');
+  await app.pressButton(t('common.save'));
+  await app.pressButton(menuLabel);
+  await app.pressButton(t('rooms.delete'));
+  await app.waitForText(t('rooms.deleteMessage'));
+  await app.checkScreen('room-delete');
+  await app.pressButton(t('common.delete'));
+  await app.waitForText(t('rooms.empty.vacant'));
+  await app.checkScreen('rooms-empty');
 });

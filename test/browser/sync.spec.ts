@@ -77,6 +77,13 @@ test('a move-out that is queued and then not confirmed by the door', async ({ ap
   await app.pressButton(t('common.back'));
   await app.waitForText(t('credentials.alertTitle'));
   await app.checkScreen('home-alert');
+  await app.pressRow(t('credentials.alertTitle'));
+  await app.waitForText(t('credentials.revocationsHint'));
+  await app.checkScreen('revocations');
+  await server.setDoorResponseMode('confirm');
+  await server.setClockOffset(300);
+  await app.waitForText(t('credentials.allConfirmed'));
+  await app.checkScreen('revocations-empty');
 });
 
 test('loading, a failed first load, a missing record and a bad link', async ({ app, page, manager, server, t }) => {
