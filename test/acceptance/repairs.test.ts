@@ -100,9 +100,27 @@ it.each([
 it('filters by the repairs assigned to the member', async () => {
   await openRepairList();
 
-  await pressControl('radio', 'Mine');
+  await pressControl('checkbox', 'Mine');
 
   expect(listRoomNumbers()).toEqual(['202']);
+});
+
+it('counts only the unfinished repairs that match the other filters', async () => {
+  await openRepairList();
+
+  await pressControl('checkbox', 'Mine');
+
+  expect(screen.getByRole('checkbox', { name: 'To do 1' })).toBeChecked();
+});
+
+it('offers to search all repairs when a filter excludes the match', async () => {
+  await openRepairList();
+  await pressControl('checkbox', 'Mine');
+  await enterText('Room or problem', '101');
+
+  await pressButton('Search all repairs');
+
+  expect(listRoomNumbers()).toEqual(['101']);
 });
 
 it('searches by room number', async () => {
@@ -117,7 +135,7 @@ it('clears the filters each time that Home opens the tab', async () => {
   await openRepairList();
 
   for (let visitIndex = 0; visitIndex < 2; visitIndex++) {
-    await pressControl('radio', 'Mine');
+    await pressControl('checkbox', 'Mine');
     expect(listRoomNumbers()).toEqual(['202']);
     await pressControl('tab', 'Home');
     await pressButton('Open repairs, 2');
@@ -185,6 +203,20 @@ it('scales a library photo down and shows it while offline', async () => {
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   expect(phone.device.encodeJpeg).toHaveBeenCalledWith('file:///photo.heic', { width: 1200, quality: 0.8 });
+});
+
+it.each([
+  ['is saved', async () => new Uint8Array(1000)],
+  ['cannot be decoded', () => Promise.reject(new Error('the image is corrupt'))],
+])("deletes the picker's copy of a photo that %s", async (_description, encodeJpeg) => {
+  await openNewTicket();
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic', width: 3024, height: 4032 }] });
+  phone.device.encodeJpeg.mockImplementation(encodeJpeg);
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await waitFor(() => expect(phone.device.deleteTemporaryFile).toHaveBeenCalledWith('file:///photo.heic'));
 });
 
 it('links to Settings when the camera is denied', async () => {

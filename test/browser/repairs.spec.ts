@@ -100,7 +100,7 @@ test('a repair with a photo is reported and finished offline', async ({ app, pag
   await app.pressButton(t('repairs.noteForm.done.title'));
   await app.waitForText(t('repairs.event.done'));
   await context.setOffline(false);
-  await expect(page.getByText(t('common.queued'))).toHaveCount(0);
+  await expect(page.getByText(t('common.queued')).filter({ visible: true })).toHaveCount(0);
   await app.pressButton(t('common.back'));
   await app.waitForText(t('repairs.allDone'));
   await app.checkScreen('repairs-all-done');

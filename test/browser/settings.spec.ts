@@ -98,7 +98,7 @@ test('a manager edits an organisation, creates a second one and switches back', 
   await app.waitForText(t('communities.createFirst'));
 });
 
-test('a large team has a list with search, which stays readable offline', async ({ app, context, server, t }) => {
+test('a large team has a list with search, which stays readable offline', async ({ app, page, context, server, t }) => {
   const manager = await createManager(server.url);
   const { communityId } = await manager.createTenancy();
   const formerStaff = await createStaff(server.url, manager, [communityId], { displayName: LONG_NAME });

@@ -46,7 +46,7 @@ const en = {
   errors: {
     not_found: 'It may be incomplete, or the tenancy has ended. Ask your property manager for a new one.',
     invalid_request: `Choose what needs fixing, and describe it in up to ${LIMITS.noteLength} characters.`,
-    photo_invalid: 'One photo could not be read. Use JPEG, PNG or WebP.',
+    photo_invalid: 'One file is not a photo we can read. Use JPEG, PNG or WebP.',
     photo_too_large: `A photo can be at most ${MAX_UPLOAD_MEGABYTES} MB. Choose a smaller one.`,
     photo_limit_exceeded: `Add at most ${PHOTOS_PER_REPORT} photos.`,
     rate_limited: 'Too many tries. Try again later, or call your property manager.',
