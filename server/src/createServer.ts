@@ -21,6 +21,8 @@ import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerTenantRoutes } from './tenants/tenantRoutes';
 
 const JSON_BODY_LIMIT_BYTES = 1024 * 1024;
+/** Each output chunk is a round trip to the thread pool. The default of 16 KB takes about 25 for a sync page. */
+const GZIP_CHUNK_BYTES = 128 * 1024;
 
 const ROUTE_GROUPS = [
   registerAuthRoutes,
@@ -57,7 +59,11 @@ export function createServer(dependencies: Dependencies, options: ServerOptions 
     request.log.info({ method, route: routeOptions.url, ip, statusCode, elapsedTime }, 'request completed');
   });
   app.register(helmet);
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { chunkSize: GZIP_CHUNK_BYTES },
+  });
   registerAuthentication(app, dependencies);
 
   app.register(async (scope: App) => {

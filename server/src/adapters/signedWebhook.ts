@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Webhook } from 'standardwebhooks';
+import { request } from 'undici';
 
 export interface WebhookEndpoint {
   url: string;
@@ -26,9 +27,9 @@ export function signWebhook(secret: string, message: WebhookMessage, sentAt = ne
   return { headers, body };
 }
 
-/** `fetch` reports every network error as "fetch failed", with the reason in `cause`. */
-function describeFetchError(error: unknown): string {
-  const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+/** When every address of a host refuses the connection, the error has a `code` and an empty `message`. */
+function describeRequestError(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
   return message || String(code);
 }
 
@@ -39,17 +40,16 @@ export async function postSignedWebhook(
   timeoutMs: number,
 ): Promise<string> {
   try {
-    const response = await fetch(url, {
+    // `request` follows no redirect, which would send a passcode or a sign-in code to an address that nobody configured.
+    const response = await request(url, {
       method: 'POST',
       ...signWebhook(secret, message),
-      // A redirect would send a passcode or a sign-in code to an address that nobody configured.
-      redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    const body = await response.text();
-    if (!response.ok) throw new Error(`the response has status ${response.status}`);
+    const body = await response.body.text();
+    if (response.statusCode >= 300) throw new Error(`the response has status ${response.statusCode}`);
     return body;
   } catch (error) {
-    throw new Error(`webhook ${message.type} failed: ${describeFetchError(error)}`, { cause: error });
+    throw new Error(`webhook ${message.type} failed: ${describeRequestError(error)}`, { cause: error });
   }
 }

@@ -32,13 +32,12 @@ export async function claimDueCredentials(database: Database, now: Timestamp): P
   return rows;
 }
 
-/** Skips a claim that has expired and whose row another worker holds. */
-export async function releaseClaims(database: Database, claims: ClaimedCredential[]): Promise<void> {
-  await database
-    .updateTable('credentials')
-    .set({ lockedUntil: null })
-    .where((expression) =>
-      expression.or(claims.map(({ orgId, id, lockedUntil }) => expression.and({ orgId, id, lockedUntil }))),
-    )
-    .execute();
+/** `claims` come from one call of `claimDueCredentials`. A row that another worker has claimed since is skipped. */
+export async function releaseClaims(database: Database, orgId: string, claims: ClaimedCredential[]): Promise<void> {
+  const ids = claims.map(({ id }) => id);
+  const expiries = claims.map(({ lockedUntil }) => lockedUntil);
+  await sql`
+    update credentials set locked_until = null
+    where org_id = ${orgId} and id = any(${ids}) and locked_until = any(${expiries})
+  `.execute(database);
 }

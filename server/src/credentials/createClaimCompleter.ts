@@ -15,6 +15,7 @@ function storeCompletions(database: Database, orgId: string, completions: Comple
     await applyTransitions(change, new Map(completions.map(({ claim, transition }) => [claim.id, transition])));
     await releaseClaims(
       change.transaction,
+      orgId,
       completions.map(({ claim }) => claim),
     );
   });

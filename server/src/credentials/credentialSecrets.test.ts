@@ -40,6 +40,18 @@ describe('a passcode that another credential has', () => {
     expect(await issueSamePasscode(credential)).toMatchObject({ state });
   });
 
+  it('fails only for the later of two credentials in one check-in', async () => {
+    const { manager } = await createTestCredential(server);
+    const credentials = [buildPasscodeRequest(), buildPasscodeRequest()];
+
+    await manager.createTenancy({ credentials });
+
+    const records = await Promise.all(
+      credentials.map(({ credentialId }) => manager.pullRecord('credentials', credentialId)),
+    );
+    expect(records).toMatchObject([{ state: 'pending' }, { state: 'failed' }]);
+  });
+
   it('is accepted in another community', async () => {
     const { manager } = await createTestCredential(server);
 

@@ -1,27 +1,16 @@
 // door_grants has a row for each issue call that a door may have applied. The credential row cannot
 // tell that, because its address and validity can change after a call whose reply was lost.
 import type { Timestamp, Validity } from '@lintel/domain';
-import type { Generated } from 'kysely';
 
 import type { Database } from '../database/connectDatabase';
 import type { ClaimedCredential } from './claimDueCredentials';
 import type { DoorAddress, DoorRequest } from './DoorGateway';
 
-interface DoorGrantTable extends Validity, Omit<DoorAddress, 'roomId'> {
-  credentialId: string;
-  id: Generated<number>;
-  revision: number;
-}
-
-/** Its grants have the credential's present address and validity, and supersede nothing. */
+/** Every grant of this revision has the credential's present address and validity, and supersedes no other. */
 const FIRST_REVISION = 1;
 
-function addGrantTable(database: Database) {
-  return database.withTables<{ doorGrants: DoorGrantTable }>();
-}
-
 function buildGrantDeletion(database: Database, { address: { orgId, siteId, gatewayId }, credentialId }: DoorRequest) {
-  return addGrantTable(database)
+  return database
     .deleteFrom('doorGrants')
     .where((expression) => expression.and({ orgId, credentialId, siteId, gatewayId }));
 }
@@ -32,7 +21,7 @@ export async function insertGrant(
   { address: { orgId, siteId, gatewayId }, credentialId, revision }: DoorRequest,
   { validFrom, validTo }: Validity,
 ): Promise<number> {
-  const { id } = await addGrantTable(database)
+  const { id } = await database
     .insertInto('doorGrants')
     .values({ orgId, credentialId, revision, siteId, gatewayId, validFrom, validTo })
     .returning('id')
@@ -60,7 +49,7 @@ export async function listDoorsWithExcessAccess(
   now: Timestamp,
 ): Promise<DoorAddress[]> {
   if (revision === FIRST_REVISION) return [];
-  const doors = await addGrantTable(database)
+  const doors = await database
     .selectFrom('doorGrants')
     .select(['siteId', 'gatewayId'])
     .distinct()

@@ -75,6 +75,21 @@ describe('claims', () => {
     expect(await credential.pullRecord()).toMatchObject({ state: 'active' });
   });
 
+  it('is released for each of the results that share a transaction', async () => {
+    const { manager } = await createTestCredential(server);
+    const credentials = ['305817', '671930', '928461'].map((passcode) => buildPasscodeRequest({ passcode }));
+    const { tenancyId } = await manager.createTenancy({ credentials });
+
+    await server.runWorker();
+
+    const rows = await server.database
+      .selectFrom('credentials')
+      .select(['state', 'lockedUntil'])
+      .where('tenancyId', '=', tenancyId)
+      .execute();
+    expect(rows).toEqual(credentials.map(() => ({ state: 'active', lockedUntil: null })));
+  });
+
   it('stamps no version', async () => {
     const credential = await createTestCredential(server);
     const { version } = await credential.readRow();

@@ -85,6 +85,17 @@ interface CredentialTable extends Credential, Versioned {
   lockedUntil: Timestamp | null;
 }
 
+interface DoorGrantTable {
+  orgId: string;
+  credentialId: string;
+  id: Generated<number>;
+  revision: number;
+  siteId: string;
+  gatewayId: string;
+  validFrom: Timestamp;
+  validTo: Timestamp;
+}
+
 interface OutboxOutcomeTable extends Versioned {
   memberId: string;
   id: string;
@@ -122,6 +133,7 @@ export interface Tables {
   tenants: Tenant & Versioned & { idNumberCiphertext: Buffer | null };
   tenancies: Tenancy & Versioned;
   credentials: CredentialTable;
+  doorGrants: DoorGrantTable;
   repairTickets: RepairTicket & Versioned;
   repairEvents: RepairEvent & Versioned;
   repairNotes: RepairNote & Versioned;

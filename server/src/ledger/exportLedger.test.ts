@@ -4,7 +4,13 @@ import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildOccupiedRow, buildVacantRow, buildWorkbook, postWorkbook } from '../../../test/support/buildWorkbook';
+import {
+  buildLedgerRows,
+  buildOccupiedRow,
+  buildVacantRow,
+  buildWorkbook,
+  postWorkbook,
+} from '../../../test/support/buildWorkbook';
 import { buildMoveOutPayload, buildTenantPayload, ID_NUMBER, PASSCODE } from '../../../test/support/payloads';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { createManager } from '../../../test/support/testClient';
@@ -60,6 +66,20 @@ describe('sheets', () => {
     await manager.createRooms(['10A', '2', '10']);
 
     expect((await readExportedRows('Rooms')).map((row) => row.Room)).toEqual(['2', '10', '10A']);
+  });
+
+  it('lists each tenancy once and in order when the rooms take several queries', async () => {
+    const rows = buildLedgerRows(600);
+    await importRows(rows);
+
+    expect((await readExportedRows('Tenancies')).map((row) => row.Tenant)).toEqual(rows.map((row) => row.Tenant));
+  });
+
+  it('keeps the ID number of a tenant whose name was corrected', async () => {
+    const { tenantId } = await manager.createTenancy();
+    await manager.applyEdit('updateTenant', { tenantId, name: 'Li Nuo' });
+
+    expect(await readExportedRows('Rooms')).toMatchObject([{ Tenant: 'Li Nuo', 'ID number': ID_NUMBER }]);
   });
 
   it('keeps the ended tenancy of a deleted room', async () => {

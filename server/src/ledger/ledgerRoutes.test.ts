@@ -1,4 +1,5 @@
-import { LEDGER_LIMITS } from '@lintel/domain';
+import { LEDGER_HEADERS, LEDGER_LIMITS } from '@lintel/domain';
+import ExcelJS from 'exceljs';
 import readXlsxFile from 'read-excel-file/node';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -27,6 +28,14 @@ describe.each(['en', 'zh'])('the %s template', (language) => {
     const { data } = await postWorkbook(manager, 'preview', await downloadTemplate());
 
     expect(data).toMatchObject({ additions: [], skippedRows: [], errors: [] });
+  });
+
+  it('formats the ID number column as text', async () => {
+    const [roomsSheet] = (await new ExcelJS.Workbook().xlsx.load(await downloadTemplate())).worksheets;
+
+    const column = roomsSheet.columns.find(({ values }) => values.includes(LEDGER_HEADERS.idNumber[language]));
+
+    expect(column.numFmt).toBe('@');
   });
 
   it('has only headers that an import reads', async () => {

@@ -13,7 +13,7 @@ import { readWorkbook } from './readWorkbook';
 
 /** A workbook can take seconds of CPU time, which every organisation on the process shares. */
 const WORKBOOK_RATE_LIMIT = { name: 'workbook requests', maxRequestCount: 60, windowSeconds: 600 };
-/** Each holds a database connection and up to 200 MB, so further requests wait in a queue. */
+/** Each holds a database connection, and the largest import needs about 250 MB, so further requests wait in a queue. */
 const MAX_CONCURRENT_WORKBOOKS = 2;
 
 const downloadOptions = { schema: { querystring: z.object({ language: z.enum(LANGUAGES).default('en') }) } };

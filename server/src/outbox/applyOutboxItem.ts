@@ -58,7 +58,9 @@ export async function applyOutboxItem(
     const firstOutcome = await transaction
       .selectFrom('outboxOutcomes')
       .select(['result', 'error'])
-      .where((expression) => expression.and(key))
+      .where('orgId', '=', orgId)
+      .where('memberId', '=', member.id)
+      .where('id', '=', item.id)
       .executeTakeFirst();
     if (firstOutcome?.error) return restoreError(firstOutcome.error);
     if (firstOutcome?.result) return { result: firstOutcome.result, changes: {} };

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../database/connectDatabase';
 
 /** A transaction that holds the lock on one organisation's row. */
@@ -16,7 +18,7 @@ export interface OrganisationChange {
 export async function lockOrganisation(transaction: Database, orgId: string): Promise<OrganisationChange> {
   const { timeZone, version } = await transaction
     .updateTable('organisations')
-    .set((expression) => ({ version: expression('version', '+', 1) }))
+    .set({ version: sql`version + 1` })
     .where('id', '=', orgId)
     .returning(['timeZone', 'version'])
     .executeTakeFirstOrThrow();
