@@ -7,6 +7,9 @@ import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
 
+/** A longer title is set smaller, so that it does not push the result off the screen. */
+const MAX_HEADLINE_LENGTH = 30;
+
 interface ResultHeadingProps {
   icon: IconName;
   tone: Tone;
@@ -20,7 +23,7 @@ export function ResultHeading({ icon, tone, title, message }: ResultHeadingProps
     <Column gap="md" aria-live="polite" style={styles.heading}>
       <IconTile icon={icon} tone={tone} size="hero" />
       <Column gap="xs">
-        <Text role="heading" variant="headline" align="center">
+        <Text role="heading" variant={title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'} align="center">
           {title}
         </Text>
         <Text variant="small" color="muted" align="center">

@@ -43,10 +43,11 @@ export function SearchBar(props: SearchBarProps) {
 
 /** Looks like the search bar, and opens a screen that has one. */
 export function SearchButton({ placeholder, onPress }: { placeholder: string; onPress: () => void }) {
+  const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={useStyles().bar}>
+    <Touchable onPress={onPress} style={styles.bar}>
       <Icon name="search-outline" color="muted" />
-      <Text color="muted" numberOfLines={1}>
+      <Text color="muted" numberOfLines={1} style={styles.placeholder}>
         {placeholder}
       </Text>
     </Touchable>
@@ -65,6 +66,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.sm,
     ...shadows.card,
   },
+  placeholder: { flexShrink: 1 },
   input: {
     flex: 1,
     minWidth: 0,

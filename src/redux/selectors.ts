@@ -10,7 +10,7 @@ export function areListsEqual(first: readonly unknown[], second: readonly unknow
 }
 
 /** Like `createSelector`, but a list with the same items keeps its identity, which spares a render. */
-export const createListSelector = createSelectorCreator({
+const createListSelector = createSelectorCreator({
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: areListsEqual },
 });

@@ -78,7 +78,7 @@ describe('the Access tab', () => {
     await phone.startApp(await createStaff(server.url, manager, [communityId]), '/access');
     await screen.findByText('The door has no space for more people');
 
-    await pressButton('Retry with a new code');
+    await pressButton('Get a new code');
     await pressButton('Show new passcode');
 
     expect(await server.isUnlocked(roomId, await readActivePasscode())).toBe(true);

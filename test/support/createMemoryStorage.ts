@@ -1,6 +1,22 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID, subtle } from 'node:crypto';
 
-import { createSecrets } from '../../server/src/secrets';
+// The layout of expo-crypto's combined sealed data: the IV, the ciphertext and the tag.
+const IV_BYTES = 12;
+
+async function runCipher(method, key, iv, bytes) {
+  const cryptoKey = await subtle.importKey('raw', Buffer.from(key, 'base64'), 'AES-GCM', false, [method]);
+  return Buffer.from(await subtle[method]({ name: 'AES-GCM', iv }, cryptoKey, bytes));
+}
+
+async function encryptText(key, text) {
+  const iv = randomBytes(IV_BYTES);
+  return Buffer.concat([iv, await runCipher('encrypt', key, iv, Buffer.from(text))]).toString('base64');
+}
+
+async function decryptText(key, ciphertext) {
+  const bytes = Buffer.from(ciphertext, 'base64');
+  return String(await runCipher('decrypt', key, bytes.subarray(0, IV_BYTES), bytes.subarray(IV_BYTES)));
+}
 
 /** A phone's `StorageServices` in memory, with real AES-GCM. The maps are exposed for inspection. */
 export function createMemoryStorage() {
@@ -32,8 +48,8 @@ export function createMemoryStorage() {
       createId: () => randomUUID(),
       getRandomBytes: randomBytes,
       generateKey: async () => randomBytes(32).toString('base64'),
-      encryptText: async (key, text) => createSecrets(key).encryptText(text).toString('base64'),
-      decryptText: async (key, ciphertext) => createSecrets(key).decryptText(Buffer.from(ciphertext, 'base64')),
+      encryptText,
+      decryptText,
     },
     documentFiles: {
       writeFile: async (path, bytes) => void storedFiles.set(path, bytes),

@@ -7,7 +7,7 @@ const PASSCODE_COUNT = 1_000_000;
 const UNBIASED_SAMPLE_LIMIT = 16_000_000;
 
 /** True for one repeated digit, pair or triple, and for an ascending or descending run. */
-export function isEasyPasscode(passcode: string): boolean {
+function isEasyPasscode(passcode: string): boolean {
   return (
     /^(\d{1,3})\1+$/.test(passcode) || '012345678901234'.includes(passcode) || '987654321098765'.includes(passcode)
   );

@@ -8,7 +8,7 @@ export { createTenantTicket, type TicketFields, ticketFieldsSchema } from './cre
 export { summarizeTicket } from './describeTicket';
 export { canWorkInCommunity, NOTIFICATIONS_PER_EDIT } from './notifications';
 export { REPAIR_PHOTO_LONG_SIDE_PIXELS } from './ticketPhotos';
-export { canTransitionTicket, changeTicketStatus, hasWorkNote, isTicketOpen } from './ticketStatus';
+export { canTransitionTicket, hasWorkNote, isTicketOpen } from './ticketStatus';
 
 export const REPAIR_OPERATIONS = {
   createRepairTicket,

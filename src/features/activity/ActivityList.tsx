@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FLASH_LIST_PROPS } from '@/components/RecordList';
 import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { type ActivityFilter, useActivityEvents } from '@/hooks/queries/useActivityEvents';
@@ -88,7 +89,7 @@ export function ActivityList({ filter, onClearFilter }: { filter: ActivityFilter
       refreshing={isRefetching}
       onRefresh={() => void refetch({ throwOnError: true }).catch(showError)}
       // By default FlashList would scroll a new first row out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...FLASH_LIST_PROPS}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom }}
     />
   );

@@ -50,6 +50,7 @@ export function SignInScreen() {
     control: form.control,
     name: 'address',
     returnKeyType: 'send',
+    inputAccessoryViewButtonLabel: t('auth.sendCode'),
     onSubmitEditing: submission.run,
   } as const;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeaderExtension } from '@/components/layout/ScreenHeader';
+import { FLASH_LIST_PROPS } from '@/components/RecordList';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -57,7 +58,7 @@ export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[];
         </View>
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...FLASH_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { getTimeOfDay, type Organisation } from '@lintel/domain';
+import { getTimeOfDay, isTimeZone, type Organisation } from '@lintel/domain';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -28,7 +28,9 @@ export function TimeZoneField() {
 
   // Hermes has no Intl.supportedValuesOf, so the choice is the saved zone, the phone's and the translated ones.
   const translatedZones = Object.keys(t('settings.timeZones', { returnObjects: true }));
-  const zones = [...new Set([savedZone, getCalendars()[0].timeZone ?? savedZone, ...translatedZones])];
+  const zones = [...new Set([savedZone, getCalendars()[0].timeZone ?? savedZone, ...translatedZones])].filter(
+    isTimeZone,
+  );
 
   return (
     <Field label={t('settings.timeZone')} hint={isLocked ? t('errors.time_zone_locked') : t('settings.timeZoneHint')}>

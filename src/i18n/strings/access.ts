@@ -28,7 +28,7 @@ export const access = defineStrings({
     history: 'All access and history',
     actions: {
       retry: 'Retry sync',
-      retryPasscode: 'Retry with a new code',
+      retryPasscode: 'Get a new code',
       retryEnrolment: 'Retry enrolment',
       retakePhoto: 'Retake photo',
       enrol: 'Enrol fingerprint',
@@ -264,14 +264,14 @@ export const access = defineStrings({
       },
       recordRemoved: {
         title: '是否已手动移除？',
-        message: '仅在已换锁，或已在门锁上删除{{name}}的权限时登记。门楣将停止重试，并以你的名义记入日志。',
+        message: '仅在已换锁，或已在门锁上删除{{name}}的权限时登记。门楣将停止重试，并以您的名义记入日志。',
         confirm: '确认已移除',
       },
     },
     detail: {
       room: '房间',
       deletedRoom: '{{room}}（已删除）',
-      tenant: '承租人',
+      tenant: '租客',
       validFrom: '生效时间',
       validTo: '有效期至',
       issued: '下发时间',
@@ -378,7 +378,7 @@ export const access = defineStrings({
       notNow: '暂不开启',
     },
     enrolment: {
-      queued: '等待发送',
+      queued: '等待同步',
       pending: '正在连接指纹机',
       notStarted: '指纹机就绪后开始 30 分钟计时。',
       waiting: '等待指纹机确认',

@@ -48,7 +48,7 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.flexible}>
           {assigneeName ?? t('repairs.unassigned')}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.shrinking}>
           {`${t(`repairs.category.${ticket.category}`)} · ${formatAge(ticket.createdAt)}`}
         </Text>
       </Row>
@@ -59,5 +59,6 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
 const useStyles = createStylesHook(({ colors }) => ({
   card: { paddingBottom: spacing.md },
   flexible: { flex: 1 },
+  shrinking: { flexShrink: 1 },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));
