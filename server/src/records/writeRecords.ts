@@ -27,7 +27,7 @@ const INSERT_STATEMENTS = mapTables((table) => {
   const updatedColumns = [...RECORD_COLUMNS[table], 'version'].filter(
     (column) => column !== 'id' && column !== 'orgId',
   );
-  const updates = {
+  const updates: Record<string, string> = {
     ...Object.fromEntries(updatedColumns.map((column) => [column, `excluded.${toSqlIdentifier(column)}`])),
     ...SECRET_COLUMN_UPDATES[table],
   };
