@@ -38,4 +38,4 @@ export function InfoRow({ label, value, icon, totalColor, onPress }: InfoRowProp
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '60%' }, value: { flex: 1 } });
+const styles = StyleSheet.create({ label: { maxWidth: '60%', flexShrink: 0 }, value: { flex: 1 } });
