@@ -5,6 +5,7 @@ import { fastify, type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 
+import { registerActivityRoutes } from './activity/activityRoutes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerDoorEventRoutes } from './credentials/doorEventRoutes';
@@ -28,6 +29,7 @@ const ROUTE_GROUPS = [
   registerAuthRoutes,
   registerOrganisationRoutes,
   registerStaffRoutes,
+  registerActivityRoutes,
   registerOutboxRoutes,
   registerSyncRoutes,
   registerPhotoRoutes,

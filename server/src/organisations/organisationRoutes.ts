@@ -1,6 +1,5 @@
 import { organisationRequestSchema, organisationUpdateSchema } from '@lintel/domain';
 
-import { registerActivityRoutes } from '../activity/activityRoutes';
 import { createSession } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import type { App } from '../http/App';
@@ -25,6 +24,4 @@ export function registerOrganisationRoutes(app: App, dependencies: Dependencies)
       return reply.status(204).send();
     },
   );
-
-  registerActivityRoutes(app, dependencies);
 }
