@@ -41,7 +41,7 @@ const ROUTE_GROUPS = [
 
 export type ServerOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
 
-/** Routes load on `ready` or `listen`, so a caller may first register plugins and hooks of its own. */
+/** Routes load on `ready` or `listen`, so a caller may first add hooks of its own. */
 export function createServer(dependencies: Dependencies, options: ServerOptions = {}): App {
   const app = fastify({
     ...options,
