@@ -6,7 +6,7 @@ export function useAction<Arguments extends unknown[]>(action: (...parameters: A
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  function run(...parameters: Arguments): void {
+  function runAction(...parameters: Arguments): void {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -19,5 +19,5 @@ export function useAction<Arguments extends unknown[]>(action: (...parameters: A
       });
   }
 
-  return { run, isPending, error };
+  return { run: runAction, isPending, error };
 }

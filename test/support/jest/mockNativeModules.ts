@@ -27,3 +27,7 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 
 // Jest has no native views, so a sheet's scroll view has no handle of its own.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// React Native defines these two globals, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
