@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-const FORBIDDEN_SOURCE = /^\/(dev|test|bench)\/|\.test\.tsx?$/;
+const FORBIDDEN_SOURCE = /^\/(dev|test|bench|domain\/src\/responses)\/|\.test\.tsx?$/;
 
 function readJson(path: string): unknown {
   return JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
@@ -17,5 +17,5 @@ for (const [platform, { bundle }] of Object.entries(metadataSchema.parse(readJso
   const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`));
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) throw new Error(`the ${platform} bundle contains ${forbiddenSources.join(', ')}`);
-  console.log(`The ${platform} bundle has ${sources.length} sources, and none from dev/ or test/.`);
+  console.log(`The ${platform} bundle has ${sources.length} sources, and none that must not ship.`);
 }

@@ -15,3 +15,11 @@ it('describes the payload of every operation', async () => {
 
   expect(anyOf.map(({ title }) => title)).toEqual(OPERATION_NAMES);
 });
+
+it('defines every schema that it refers to', async () => {
+  const text = await buildOpenApiDocument();
+
+  const referencedNames = new Set(text.match(/(?<="\$ref": "#\/components\/schemas\/)\w+/g));
+
+  expect([...referencedNames].sort()).toEqual(Object.keys(JSON.parse(text).components.schemas).sort());
+});

@@ -1,20 +1,15 @@
 import swagger from '@fastify/swagger';
-import { ERROR_STATUSES, OPERATION_NAMES, OPERATIONS, outboxRequestSchema } from '@lintel/domain';
+import { OPERATION_NAMES, OPERATIONS, outboxRequestSchema } from '@lintel/domain';
 import { fastify, type RouteOptions } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { version } from '../../package.json';
 import { createServer } from '../../server/src/createServer';
 import type { Dependencies } from '../../server/src/dependencies';
+import { getRouteResponses } from './routeResponses';
 
 const PATHS_WITHOUT_TOKEN = ['/health', '/auth/code', '/auth/verify', '/r/:token', '/door/events'];
-const RESPONSES = {
-  '2xx': { description: 'Success. api.md describes each body.' },
-  '4xx': { description: 'Refusal', $ref: 'Error#' },
-};
-
-const errorSchema = z.looseObject({ errorCode: z.enum(Object.keys(ERROR_STATUSES)), message: z.string() });
 
 /** The route leaves `payload` to each operation's own schema. The document shows them together. */
 const outboxBodySchema = z.union(
@@ -37,26 +32,30 @@ function omitRedundantPattern(this: Record<string, unknown>, key: string, value:
   return key === 'pattern' && 'format' in this ? undefined : value;
 }
 
-/** Generated from the zod schemas that validate the requests. */
+/** The schemas that have an `id`, which the routes refer to. */
+function buildComponentSchemas() {
+  const { schemas } = z.toJSONSchema(z.globalRegistry, { uri: (id) => `#/components/schemas/${id}` });
+  return Object.fromEntries(Object.entries(schemas).map(([id, { $id, $schema, ...schema }]) => [id, schema as object]));
+}
+
+/** Generated from the zod schemas that validate the requests, and those that the response types are derived from. */
 export async function buildOpenApiDocument(): Promise<string> {
-  // The plugin sees only routes that are added after it, so they are copied to an instance of its own.
-  const app = fastify().setValidatorCompiler(validatorCompiler);
-  app.addSchema({ $id: 'Error', ...z.toJSONSchema(errorSchema, { target: 'openapi-3.0' }) });
+  // The routes are copied to an instance of the plugin's own. The server has no response schemas,
+  // because Fastify would validate every response against them.
+  const app = fastify().setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Lintel API', version },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } }, schemas: buildComponentSchemas() },
     },
-    refResolver: { buildLocalReference: () => 'Error' },
-    transform(input) {
-      const { url, schema } = jsonSchemaTransform(input);
-      const security = PATHS_WITHOUT_TOKEN.includes(url) ? [] : [{ token: [] }];
-      return { url, schema: { ...schema, response: RESPONSES, security } };
-    },
+    transform: jsonSchemaTransform,
   });
   for (const { method, url, schema, handler } of await listRoutes()) {
-    app.route({ method, url, handler, schema: url === '/outbox' ? { body: outboxBodySchema } : { ...schema } });
+    const requestSchema = url === '/outbox' ? { body: outboxBodySchema } : schema;
+    const response = getRouteResponses(`${String(method)} ${url}`);
+    const security = PATHS_WITHOUT_TOKEN.includes(url) ? [] : [{ token: [] }];
+    app.route({ method, url, handler, schema: { ...requestSchema, response, security } });
   }
   await app.ready();
   return JSON.stringify(app.swagger(), omitRedundantPattern, 2);

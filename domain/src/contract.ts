@@ -1,18 +1,11 @@
-// Request schemas and response types of the routes that sign in and sync.
+// Request schemas of the routes that sign in and sync.
 import { z } from 'zod';
 
-import { LANGUAGES, type Member, type Organisation, type Role } from './entities';
-import type { ErrorCode } from './errors';
+import { LANGUAGES } from './entities';
 import { emailSchema, idSchema, nameSchema, phoneSchema, timestampSchema, timeZoneSchema } from './input/fieldSchemas';
 import { normalizeSymbols } from './input/normalizeSymbols';
 import { formatPhone } from './input/phone';
 import { OPERATION_NAMES } from './operations/operations';
-import type { RecordSet } from './records';
-
-export interface ErrorResponse extends Record<string, unknown> {
-  errorCode: ErrorCode;
-  message: string;
-}
 
 /** The address of an account: exactly one of `email` and `phone`. */
 export const contactSchema = z
@@ -47,35 +40,6 @@ export const verifyRequestSchema = contactSchema.safeExtend({
   language: languageSchema,
 });
 
-export interface Membership {
-  memberId: string;
-  orgId: string;
-  organisationName: string;
-  role: Role;
-}
-
-export interface ReceivedInvitation {
-  id: string;
-  organisationName: string;
-  inviterName: string;
-  role: Role;
-}
-
-export interface Account {
-  userId: string;
-  /** The e-mail address or E.164 phone number that signs in. */
-  address: string;
-  /** The membership that the token acts as. Null until the user creates or joins an organisation. */
-  memberId: string | null;
-  memberships: Membership[];
-  deactivatedMemberships: Membership[];
-  invitations: ReceivedInvitation[];
-}
-
-export interface SessionResponse extends Account {
-  token: string;
-}
-
 export const accountUpdateSchema = z.object({ language: z.enum(LANGUAGES) });
 
 export const switchRequestSchema = z.object({ memberId: idSchema });
@@ -96,27 +60,3 @@ export const outboxRequestSchema = z.object({
   createdAt: timestampSchema,
 });
 export type OutboxRequest = z.output<typeof outboxRequestSchema>;
-
-export interface OutboxResponse {
-  id: string;
-  result: Record<string, number>;
-}
-
-/** The member whose view a sync page holds, and that member's organisation. */
-export interface Profile {
-  member: Member;
-  organisation: Organisation;
-}
-
-export interface SyncResponse {
-  records: RecordSet;
-  appliedItemIds: string[];
-  cursor: string;
-  hasMore: boolean;
-  /** True when the request's cursor is void. This page is then the first of a full sync. */
-  requiresFullSync: boolean;
-  /** Null when nothing has changed since the cursor. */
-  profile: Profile | null;
-  /** The size of a full sync, on its first page when more pages follow. */
-  totalRecordCount?: number;
-}

@@ -2,12 +2,13 @@ import type { z } from 'zod';
 
 import { DomainError } from '../errors';
 import { LIMITS } from '../limits';
+import type { ValidationIssue } from '../responses/errorSchemas';
 
 /**
  * A schema reports a problem by one of these codes. A form translates the code, and the API adds
  * the description.
  */
-const VALIDATION_DESCRIPTIONS = {
+export const VALIDATION_DESCRIPTIONS = {
   required: 'is required',
   invalid_character: 'contains a NUL character or an unpaired surrogate',
   name_too_long: `exceeds ${LIMITS.nameLength} characters`,
@@ -40,11 +41,6 @@ function isValidationCode(message: string): message is ValidationCode {
 /** The zod parameter that makes a failed check report `code`. */
 export function reportCode(code: ValidationCode): { error: ValidationCode } {
   return { error: code };
-}
-
-export interface ValidationIssue {
-  path: string;
-  message: string;
 }
 
 export function createValidationError(issues: ValidationIssue[]): DomainError {

@@ -13,12 +13,6 @@ export const memberFieldsSchema = z.object({
 export const memberUpdateSchema = memberFieldsSchema.extend({ active: z.boolean() }).partial();
 export type MemberUpdate = z.output<typeof memberUpdateSchema>;
 
-/** The address with which a member signs in. Only managers may read it. */
-export interface MemberAddress {
-  memberId: string;
-  address: string;
-}
-
 export function isActiveManager({ role, active }: Member): boolean {
   return active && role === 'manager';
 }

@@ -14,7 +14,3 @@ export const identityDocumentSchema = z
     path: ['idNumber'],
     ...reportCode('invalid_resident_id'),
   });
-
-export interface IdNumberResponse {
-  idNumber: string;
-}
