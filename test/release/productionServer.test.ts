@@ -11,7 +11,9 @@ import { buildBiometricRequest } from '../door/support/createTestCredential';
 import { createWebhookSecret } from '../door/support/startDoorBridge';
 import { startHttpServer } from '../door/support/startHttpServer';
 import { buildEnrolmentEvent } from '../doorStandIn';
-import { buildMoveOutPayload, ID_NUMBER, PASSCODE } from '../support/payloads';
+import { createCurrentTenancy } from '../support/credentialFactories';
+import { ID_NUMBER, PASSCODE } from '../support/payloads';
+import { moveOutTenant } from '../support/tenancyFactories';
 import { createTestClient } from '../support/testClient';
 import { buildServer } from './buildServer';
 import { createProductionHarness } from './productionServerProcess';
@@ -54,12 +56,12 @@ async function startSmsWebhook(handleMessage) {
 describe('the built server', () => {
   it('opens the door from check-in until move-out', async () => {
     const manager = await createManager(await startServer(settings));
-    const { roomId, tenancyId, credentialId } = await manager.createTenancy();
-    const isUnlocked = () => door.isUnlocked(roomId, PASSCODE, '2027-06-01T00:00:00.000Z');
+    const { roomId, tenancyId, credentialId } = await createCurrentTenancy(manager);
+    const isUnlocked = () => door.isUnlocked(roomId, PASSCODE, new Date().toISOString());
     await waitForState(manager, credentialId, 'active');
     expect(isUnlocked()).toBe(true);
 
-    await manager.applyEdit('moveOutTenant', buildMoveOutPayload(tenancyId, { movedOutAt: '2025-01-01' }));
+    await moveOutTenant(manager, tenancyId);
 
     await waitForState(manager, credentialId, 'revoked');
     expect(isUnlocked()).toBe(false);
@@ -68,7 +70,9 @@ describe('the built server', () => {
   it('activates a fingerprint on an event signed with DOOR_EVENT_SECRET', async () => {
     const server = await startServer(settings);
     const manager = await createManager(server);
-    const { credentialId } = await manager.createTenancy({ credentials: [buildBiometricRequest('fingerprint')] });
+    const { credentialId } = await createCurrentTenancy(manager, {
+      credentials: [buildBiometricRequest('fingerprint')],
+    });
     await waitForState(manager, credentialId, 'enrolling');
     const event = buildEnrolmentEvent(await door.recordFingerprint(credentialId));
 
@@ -110,7 +114,7 @@ describe('the built server', () => {
     const server = await startServer(settings);
     const manager = await createManager(server);
 
-    const { credentialId } = await manager.createTenancy();
+    const { credentialId } = await createCurrentTenancy(manager);
 
     await server.waitForLogEntry((entry) => entry.credentialId === credentialId);
     const loggedWords = server.logLines.join('\n').split(/[^\w@.-]/);
@@ -181,7 +185,7 @@ describe('SIGTERM', () => {
     const database = await connectDatabase(settings.DATABASE_URL);
     onTestFinished(() => database.destroy());
 
-    await (await createManager(server)).createTenancy();
+    await createCurrentTenancy(await createManager(server));
 
     expect(await server.exit).toMatchObject({ exitCode: 0 });
     const rows = await database.selectFrom('credentials').select(['state', 'lockedUntil']).execute();

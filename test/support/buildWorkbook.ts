@@ -3,6 +3,7 @@
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import { ID_NUMBER } from './payloads';
+import { getDefaultDate } from './testClock';
 
 /** A vacant room, as cells by header. */
 export function buildVacantRow(overrides = {}) {
@@ -22,8 +23,8 @@ export function buildOccupiedRow(overrides = {}) {
     Tenant: 'Li Na',
     Phone: '13800138000',
     'ID number': ID_NUMBER,
-    'Start date': '2027-01-09',
-    'End date': '2028-01-08',
+    'Start date': getDefaultDate(0),
+    'End date': getDefaultDate(364),
     Deposit: 6000,
     ...overrides,
   });

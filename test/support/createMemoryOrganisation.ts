@@ -4,6 +4,7 @@ import { EMPTY_CHUNKS, findRecord, listRecords, mergeRecords } from '@/services/
 import { applyEditLocally } from '@/services/sync/overlay';
 
 import { buildBuildingPayload, buildCheckInPayload, buildCommunityPayload, buildRoomsPayload } from './payloads';
+import { TEST_START_TIME } from './testClock';
 
 /** An organisation in memory, with one vacant room, on which a test runs the real operations. */
 export async function createMemoryOrganisation() {
@@ -20,7 +21,7 @@ export async function createMemoryOrganisation() {
   let chunks = mergeRecords(EMPTY_CHUNKS, { members: [manager] });
 
   /** Resolves to the operation's outcome, or rejects with its `DomainError`. */
-  async function runOperation(op, payload, { member = manager, now = '2027-01-09T04:00:00.000Z' } = {}) {
+  async function runOperation(op, payload, { member = manager, now = TEST_START_TIME } = {}) {
     const result = await applyEditLocally(chunks, { member, organisation }, { op, payload }, now);
     chunks = result.chunks;
     return result.outcome;

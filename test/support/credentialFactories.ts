@@ -37,8 +37,8 @@ export function buildVisitorPayload(roomId, overrides = {}) {
 }
 
 /** Li Na in a new room 101, with a passcode, on a lease that includes today. */
-export function createCurrentTenancy(manager) {
-  return manager.createTenancy({ startDate: getDateFromToday(-30), endDate: getDateFromToday(334) });
+export function createCurrentTenancy(manager, overrides = {}) {
+  return manager.createTenancy({ startDate: getDateFromToday(-30), endDate: getDateFromToday(334), ...overrides });
 }
 
 export function issueFingerprint(manager, tenancyId, overrides = {}) {

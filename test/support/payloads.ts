@@ -1,8 +1,14 @@
 // Valid operation payloads. A test overrides only the fields that it is about.
 import { randomUUID } from 'node:crypto';
 
+import { getDefaultDate } from './testClock';
+
 export const PASSCODE = '048291';
 export const ID_NUMBER = '11010519491231002X';
+
+// In Vitest, 2027-01-01 to 2027-12-31.
+const LEASE_START_DATE = getDefaultDate(-8);
+const LEASE_END_DATE = getDefaultDate(356);
 
 export function buildCommunityPayload(overrides = {}) {
   return { communityId: randomUUID(), name: 'Maple Court', city: 'Hangzhou', address: '128 Wensan Road', ...overrides };
@@ -45,8 +51,8 @@ export function buildCheckInPayload(roomId: string, overrides = {}) {
     roomId,
     tenant: buildTenantPayload(),
     occupants: 1,
-    startDate: '2027-01-01',
-    endDate: '2027-12-31',
+    startDate: LEASE_START_DATE,
+    endDate: LEASE_END_DATE,
     rent: 300_000,
     deposit: 300_000,
     credentials: [buildPasscodeRequest()],
@@ -55,5 +61,5 @@ export function buildCheckInPayload(roomId: string, overrides = {}) {
 }
 
 export function buildMoveOutPayload(tenancyId: string, overrides = {}) {
-  return { tenancyId, movedOutAt: '2027-01-05', depositDeduction: 0, ...overrides };
+  return { tenancyId, movedOutAt: getDefaultDate(-4), depositDeduction: 0, ...overrides };
 }

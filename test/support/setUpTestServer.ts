@@ -4,9 +4,10 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { dropDatabase } from '../../dev/database';
 import { createDevServer } from '../../dev/server/createDevServer';
 import { syncDueCredentials } from '../../server/src/credentials/syncDueCredentials';
+import { TEST_START_TIME } from './testClock';
 import { createTestDatabaseUrl } from './testDatabase';
 
-export const TEST_START_TIME = '2027-01-09T04:00:00.000Z';
+export { TEST_START_TIME };
 
 /**
  * Runs the server on loopback for one Vitest file, on a database of its own. The clock moves only
