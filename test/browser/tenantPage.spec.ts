@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { drawRepairPhoto } from '../../dev/seed/repairPhotos';
 import { PAGE_STRINGS } from '../../server/src/repairs/tenantPage/pageStrings';
 import { buildMoveOutPayload } from '../support/payloads';
@@ -67,8 +69,31 @@ test('the tenant page keeps its text and photo without a connection', async ({
   expect(repairTickets).toMatchObject([{ description: DESCRIPTION, photoRefs: [expect.any(String)] }]);
 });
 
-test('the tenant removes a refused file and sends the report', async ({ app, page, tenancy, strings }) => {
+test('the tenant page leaves out a file that is not a photo, and says so', async ({ app, page, tenancy, strings }) => {
   await addPhoto(page, strings, Buffer.from('not a photo'));
+
+  await expect(page.getByText(strings.notAPhoto)).toBeInViewport();
+  await expect(page.locator('form img:visible')).toHaveCount(0);
+  await app.checkScreen('tenant-page-not-a-photo');
+  await app.pressButton(strings.submit);
+  await app.waitForText(strings.sentMessage);
+  const { repairTickets } = await tenancy.manager.pullRecords();
+  expect(repairTickets).toMatchObject([{ description: DESCRIPTION, photoRefs: [] }]);
+});
+
+test('a photo replaces the message about a file that is not one', async ({ app, page, tenancy, strings }) => {
+  await addPhoto(page, strings, Buffer.from('not a photo'));
+  await app.waitForText(strings.notAPhoto);
+
+  await addPhoto(page, strings, await drawRepairPhoto('tap'));
+
+  await expect(page.locator('form img:visible')).toHaveCount(1);
+  await expect(page.getByText(strings.notAPhoto)).toBeHidden();
+});
+
+test('the tenant removes a refused file and sends the report', async ({ app, page, tenancy, strings }) => {
+  const gifPhoto = sharp(await drawRepairPhoto('tap')).gif();
+  await addPhoto(page, strings, await gifPhoto.toBuffer());
   await app.pressButton(strings.submit);
   await app.waitForText(strings.errors.photo_invalid);
   await app.checkScreen('tenant-page-refused');

@@ -1,11 +1,12 @@
 /**
- * The form works without this script. It adds photo previews, and sends the form in place, so that
- * the chosen photos survive a refusal or a lost connection.
+ * The form works without this script. It previews photos, removes a file that the browser cannot decode,
+ * and sends the form in place, so that the chosen photos survive a refusal or a lost connection.
  */
 export const PAGE_SCRIPT = `
 const form = document.querySelector('form');
 const submitButton = form.querySelector('[type=submit]');
 const submitLabel = submitButton.textContent;
+const photoError = document.getElementById('photo-error');
 
 for (const slot of form.querySelectorAll('.photo')) {
   const input = slot.querySelector('input');
@@ -15,13 +16,23 @@ for (const slot of form.querySelectorAll('.photo')) {
     const [file] = input.files;
     URL.revokeObjectURL(preview.src);
     if (file) preview.src = URL.createObjectURL(file);
-    preview.hidden = !file;
+    preview.hidden = true;
     removeButton.hidden = !file;
+    photoError.hidden = true;
   };
-  input.addEventListener('change', updatePreview);
-  removeButton.addEventListener('click', () => {
+  const removeFile = () => {
     input.value = '';
     updatePreview();
+  };
+  input.addEventListener('change', updatePreview);
+  removeButton.addEventListener('click', removeFile);
+  preview.addEventListener('load', () => {
+    preview.hidden = input.files.length === 0;
+  });
+  preview.addEventListener('error', () => {
+    removeFile();
+    photoError.hidden = false;
+    photoError.scrollIntoView({ block: 'nearest' });
   });
 }
 

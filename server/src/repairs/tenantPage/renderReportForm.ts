@@ -58,6 +58,10 @@ ${values.description}</textarea>
         <legend>${strings.photosLabel} <small>${strings.photosHint}</small></legend>
         <div class="options">!${photoSlots}</div>
       </fieldset>
+      <div id="photo-error" class="banner row warning" role="alert" hidden>
+        !${renderIcon('alert')}
+        <strong>${strings.notAPhoto}</strong>
+      </div>
       <div id="error" class="banner row danger" role="alert" ${errorCode ? '' : 'hidden'}>
         !${renderIcon('alert')}
         <strong id="error-message">${errorCode && strings.errors[errorCode]}</strong>
