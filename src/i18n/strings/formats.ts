@@ -1,11 +1,11 @@
 import { defineStrings } from '../defineStrings';
 
-/** `date` and `shortDate` are dayjs format strings. */
+/** `date` and `shortDate` are dayjs format strings. U+00A0 is a no-break space, which keeps a date on one line. */
 export const formats = defineStrings({
   en: {
     locale: 'en-GB',
-    date: 'D MMM YYYY',
-    shortDate: 'D MMM',
+    date: 'D\u00A0MMM\u00A0YYYY',
+    shortDate: 'D\u00A0MMM',
     dateTime: '{{date}}, {{time}}',
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',
