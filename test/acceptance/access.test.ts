@@ -7,18 +7,15 @@ import {
   pullCredentialState,
 } from '../support/credentialFactories';
 import { pickTime } from '../support/jest/pickTime';
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterText, pickDate, pressButton, pressControl, readShownPasscode } from '../support/jest/userActions';
 import { buildCheckInPayload, buildPasscodeRequest, PASSCODE } from '../support/payloads';
 import { getDateFromToday } from '../support/tenancyFactories';
-import { createManager, createStaff } from '../support/testClient';
+import { createStaff } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
-let manager;
-
-beforeEach(async () => {
-  manager = await createManager(server.url);
-});
+const manager = setUpManager(server);
 
 function waitForState(credentialId, expectedState) {
   return waitFor(async () => expect(await pullCredentialState(manager, credentialId)).toBe(expectedState));

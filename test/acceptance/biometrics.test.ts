@@ -9,6 +9,7 @@ import {
   pullCredentialState,
 } from '../support/credentialFactories';
 import { cameraSettings, PICTURE } from '../support/jest/mockCamera';
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import {
   enterTenantDetails,
@@ -18,15 +19,13 @@ import {
   readShownPasscode,
 } from '../support/jest/userActions';
 import { buildCheckInPayload } from '../support/payloads';
-import { createManager } from '../support/testClient';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/jest/mockCamera'));
 
 const { server, phone } = setUpPhone();
-let manager;
+const manager = setUpManager(server);
 
-beforeEach(async () => {
-  manager = await createManager(server.url);
+beforeEach(() => {
   cameraSettings.isGranted = true;
   phone.device.encodeJpeg.mockResolvedValue(new Uint8Array(FACE_JPEG));
 });

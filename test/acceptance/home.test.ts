@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterText, pressButton } from '../support/jest/userActions';
 import { buildPasscodeRequest } from '../support/payloads';
@@ -12,14 +13,9 @@ import {
   importTenant,
   moveOutTenant,
 } from '../support/tenancyFactories';
-import { createManager } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
-let manager;
-
-beforeEach(async () => {
-  manager = await createManager(server.url);
-});
+const manager = setUpManager(server);
 
 async function searchFromHome(query) {
   await pressButton('Room, tenant or phone');

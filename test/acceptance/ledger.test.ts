@@ -2,17 +2,14 @@ import { LEDGER_LIMITS, WORKBOOK_MIME_TYPE } from '@lintel/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOccupiedRow, buildVacantRow, buildWorkbook, postWorkbook } from '../support/buildWorkbook';
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { pressButton, pressControl } from '../support/jest/userActions';
 import { createManager, createStaff } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
+const manager = setUpManager(server);
 const CONNECTION_ERROR = 'Cannot reach the server. Check your connection and try again.';
-let manager;
-
-beforeEach(async () => {
-  manager = await createManager(server.url);
-});
 
 async function openLedger() {
   await phone.startApp(manager, '/ledger');

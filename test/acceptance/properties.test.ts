@@ -1,17 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterText, pressButton } from '../support/jest/userActions';
 import { buildBuildingPayload, buildCommunityPayload } from '../support/payloads';
-import { createManager } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
+const manager = setUpManager(server);
 const ROOM_NUMBERS = [1, 2, 3, 4, 5, 6].flatMap((floor) => [1, 2, 3, 4].map((position) => `${floor}0${position}`));
-let manager;
-
-beforeEach(async () => {
-  manager = await createManager(server.url);
-});
 
 async function expectServerRecords(table, expected) {
   await waitFor(async () => expect((await manager.pullRecords())[table]).toMatchObject(expected));

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterText, pickDate, pressButton, pressControl } from '../support/jest/userActions';
 import { buildPasscodeRequest, ID_NUMBER, PASSCODE } from '../support/payloads';
@@ -10,14 +11,9 @@ import {
   importTenant,
   moveOutTenant,
 } from '../support/tenancyFactories';
-import { createManager } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
-let manager;
-
-beforeEach(async () => {
-  manager = await createManager(server.url);
-});
+const manager = setUpManager(server);
 
 /** Opens Li Na, whose lease ends in 10 days and whose passcode is on the door. */
 async function openTenant() {
