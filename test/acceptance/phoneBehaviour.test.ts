@@ -1,22 +1,22 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
+import { router } from 'expo-router';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { getCheckInDraftKey } from '@/services/storageKeys';
 
 import { createCurrentTenancy } from '../support/credentialFactories';
 import { cameraSettings } from '../support/jest/mockCamera';
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import { enterTenantDetails, enterText, pressButton, pressControl } from '../support/jest/userActions';
-import { createManager } from '../support/testClient';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/jest/mockCamera'));
 
 const { server, phone } = setUpPhone();
-let manager;
+const manager = setUpManager(server);
 
-beforeEach(async () => {
-  manager = await createManager(server.url);
+beforeEach(() => {
   cameraSettings.isGranted = false;
   AppState.addEventListener.mockClear();
 });
@@ -203,6 +203,48 @@ describe('the dark appearance', () => {
     await pressControl('radio', 'System');
 
     expect(phone.device.setColorScheme).toHaveBeenLastCalledWith('unspecified');
+  });
+});
+
+describe('a deep link during a failed first sync', () => {
+  async function startAppOffline(url?) {
+    phone.goOffline();
+    await phone.startApp(manager, url);
+    await screen.findByRole('button', { name: 'Try again' });
+  }
+
+  async function retryFirstSync() {
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    phone.network.mode = 'online';
+    await fireEventAsync.press(retryButton);
+  }
+
+  it('opens its screen after the retry', async () => {
+    const { roomId } = await manager.createRooms();
+    await startAppOffline(`/room/${roomId}`);
+
+    await retryFirstSync();
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
+  it('keeps its query parameters', async () => {
+    const { tenancyId } = await manager.createTenancy();
+    await startAppOffline(`/move-out?tenancyId=${tenancyId}`);
+
+    await retryFirstSync();
+
+    expect(await screen.findByText('Li Na · Building A · 101')).toBeOnTheScreen();
+  });
+
+  it('opens its screen when it arrives in the running app', async () => {
+    const { roomId } = await manager.createRooms();
+    await startAppOffline();
+    await act(async () => router.navigate(`/room/${roomId}`));
+
+    await retryFirstSync();
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
 });
 

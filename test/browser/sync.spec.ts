@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildCheckInPayload } from '../support/payloads';
 import { createManager } from '../support/testClient';
 import { test } from './support/fixtures';
+import { pauseRequests } from './support/pauseRequests';
 
 test('a check-in that is queued and then rejected', async ({ app, context, server, t }) => {
   const manager = await createManager(server.url);
@@ -88,15 +89,17 @@ test('a move-out that is queued and then not confirmed by the door', async ({ ap
 
 test('loading, a failed first load, a missing record and a bad link', async ({ app, page, manager, server, t }) => {
   const firstRequest = new Promise((resolve) => page.route(`${server.url}/sync`, resolve, { times: 1 }));
-  await app.open(manager);
+  await app.open(manager, `/room/${randomUUID()}`);
   const firstRoute = await firstRequest;
   await page.route(`${server.url}/sync`, (route) => route.abort());
   await app.checkScreen('first-sync-loading');
   await firstRoute.abort();
   await app.waitForText(t('sync.firstSyncFailed'));
   await app.checkScreen('first-sync-failed');
-  await page.unrouteAll();
-  await page.goto(`/room/${randomUUID()}`);
+  // Paused, so that an automatic retry cannot remove the button before it is pressed.
+  const resumeRequests = await pauseRequests(page, `${server.url}/sync`);
+  await app.pressButton(t('common.tryAgain'));
+  resumeRequests();
   await app.waitForText(t('common.recordGone'));
   await app.checkScreen('record-gone');
   await page.goto('/no-such-screen');
