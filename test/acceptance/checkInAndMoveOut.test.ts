@@ -2,6 +2,7 @@ import { addDays, getCalendarDate } from '@lintel/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { setUpManager } from '../support/jest/setUpManager';
 import { setUpPhone } from '../support/jest/setUpPhone';
 import {
   enterTenantDetails,
@@ -12,14 +13,13 @@ import {
   readShownPasscode,
 } from '../support/jest/userActions';
 import { buildCheckInPayload, buildPasscodeRequest, PASSCODE } from '../support/payloads';
-import { createManager } from '../support/testClient';
 
 const { server, phone } = setUpPhone();
+const manager = setUpManager(server);
 const today = getCalendarDate(new Date().toISOString(), 'Asia/Shanghai');
-let manager, roomId, roomIds;
+let roomId, roomIds;
 
 beforeEach(async () => {
-  manager = await createManager(server.url);
   ({ roomId, roomIds } = await manager.createRooms(['101', '102']));
 });
 
@@ -181,6 +181,28 @@ describe('check-in', () => {
       await screen.findByText('Active');
 
       expect(await server.isUnlocked(roomIds[1], await readShownPasscode())).toBe(true);
+    });
+
+    it('asks before a corrected rent is discarded', async () => {
+      await pressButton('Correct');
+      await pressButton('Next');
+      await enterText('Monthly rent', '3200');
+
+      await pressButton('Close');
+
+      expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+    });
+
+    it('asks before a corrected access choice is discarded', async () => {
+      await pressButton('Correct');
+      await pressButton('Next');
+      await screen.findByText('Rent and deposit');
+      await pressButton('Next');
+      await pressControl('checkbox', /^Passcode, /);
+
+      await pressButton('Close');
+
+      expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
     });
 
     it('discards the edit after a confirmation', async () => {

@@ -5,6 +5,7 @@ import {
   identityDocumentSchema,
   nameSchema,
   occupantsSchema,
+  type OperationPayload,
   optionalNoteSchema,
   phoneSchema,
 } from '@lintel/domain';
@@ -37,3 +38,4 @@ export type TenantFormValues = z.input<typeof tenantFormSchema>;
 export type TenantFields = z.output<typeof tenantFormSchema>;
 export type LeaseFormValues = z.input<typeof leaseFormSchema>;
 export type LeaseFields = z.output<typeof leaseFormSchema>;
+export type CheckInPayload = OperationPayload<'checkInTenant'>;

@@ -29,7 +29,7 @@ function OccupantCard({ access: { form }, index, tenantName }: OccupantCardProps
   const name = index === 0 ? tenantName : occupant.name.trim() || role;
 
   function setChoices(choices: AccessChoice[]): void {
-    form.setValue(`occupants.${index}.choices`, choices);
+    form.setValue(`occupants.${index}.choices`, choices, { shouldDirty: true });
     // Whether the name is required depends on the choices. Confirm validates it again.
     form.clearErrors(`occupants.${index}.name`);
   }

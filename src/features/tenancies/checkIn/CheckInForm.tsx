@@ -1,6 +1,5 @@
 import { isNotDeleted, type Room } from '@lintel/domain';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -13,14 +12,20 @@ import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { SaveDraftContext } from '../../credentials/biometrics/SaveDraftContext';
 import { RevocationWarning } from '../../credentials/RevocationWarning';
 import { RoomPicker } from '../../rooms/RoomPicker';
-import { type LeaseFields, leaseFormSchema, type TenantFields, tenantFormSchema } from '../tenancyFormSchemas';
+import {
+  type CheckInPayload,
+  type LeaseFields,
+  leaseFormSchema,
+  type TenantFields,
+  tenantFormSchema,
+} from '../tenancyFormSchemas';
 import { AccessStep } from './AccessStep';
 import type { CheckInValues } from './draftStorage';
 import { LeaseStep, useLeaseTermError } from './LeaseStep';
 import { StepIndicator } from './StepIndicator';
 import { TenantStep } from './TenantStep';
 import { useSaveDraft } from './useCheckInDraft';
-import { type CheckInPayload, useCheckInForms } from './useCheckInForms';
+import { useCheckInForms } from './useCheckInForms';
 
 /** The present step, with the valid results of the steps before it. */
 type Progress =
@@ -46,7 +51,7 @@ interface CheckInFormProps {
 export function CheckInForm({ room, rejectedPayload, draftValues, onRoomChange, onSubmit }: CheckInFormProps) {
   const { t } = useTranslation();
   const location = useRoomLocation(room.id);
-  const { tenantForm, leaseForm, access, getValues, buildPayload } = useCheckInForms(
+  const { tenantForm, leaseForm, access, isDirty, getValues, buildPayload } = useCheckInForms(
     room,
     rejectedPayload,
     draftValues,
@@ -55,7 +60,6 @@ export function CheckInForm({ room, rejectedPayload, draftValues, onRoomChange, 
   const [progress, setProgress] = useState(() => getInitialProgress(draftValues));
   const [isPickingRoom, setIsPickingRoom] = useState(false);
   const termError = useLeaseTermError(leaseForm);
-  const { isDirty } = useFormState({ control: tenantForm.control });
 
   function stepBack(): void {
     if (isPickingRoom) setIsPickingRoom(false);

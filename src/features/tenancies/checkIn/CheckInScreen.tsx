@@ -11,9 +11,9 @@ import { closeScreen } from '@/services/navigation';
 import { useShowIssuedAccess } from '../../credentials/issue/useShowIssuedAccess';
 import { PasscodeReveal } from '../../credentials/PasscodeReveal';
 import { RoomPicker } from '../../rooms/RoomPicker';
+import type { CheckInPayload } from '../tenancyFormSchemas';
 import { CheckInForm } from './CheckInForm';
 import { useDraftValues } from './useCheckInDraft';
-import type { CheckInPayload } from './useCheckInForms';
 
 function selectRoom(roomId: string): void {
   router.setParams({ roomId });

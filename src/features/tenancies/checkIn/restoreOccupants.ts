@@ -1,8 +1,7 @@
-import { LIMITS, type OperationPayload } from '@lintel/domain';
+import { LIMITS } from '@lintel/domain';
 
 import { type AccessChoice, restoreChoices, type SentRequest } from '../../credentials/issue/accessChoice';
-
-type CheckInPayload = OperationPayload<'checkInTenant'>;
+import type { CheckInPayload } from '../tenancyFormSchemas';
 
 /**
  * The requests of each occupant, the tenant's first. The payload lists them occupant by occupant, so

@@ -1,4 +1,5 @@
-import { formatAmount, formatPhone, getPresetEndDate, type OperationPayload, type Room } from '@lintel/domain';
+import { formatAmount, formatPhone, getPresetEndDate, type Room } from '@lintel/domain';
+import { useFormState } from 'react-hook-form';
 
 import { maskResidentId } from '@/components/form/masks';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -6,11 +7,15 @@ import { useDevice } from '@/hooks/useDevice';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
-import { type LeaseFields, leaseFormSchema, type TenantFields, tenantFormSchema } from '../tenancyFormSchemas';
+import {
+  type CheckInPayload,
+  type LeaseFields,
+  leaseFormSchema,
+  type TenantFields,
+  tenantFormSchema,
+} from '../tenancyFormSchemas';
 import type { CheckInValues } from './draftStorage';
 import { useOccupantAccess } from './useOccupantAccess';
-
-export type CheckInPayload = OperationPayload<'checkInTenant'>;
 
 const DEFAULT_TERM_MONTHS = 12;
 
@@ -48,6 +53,10 @@ export function useCheckInForms(
     ...draftValues?.lease,
   });
   const access = useOccupantAccess(rejectedPayload, draftValues?.occupants);
+  const isTenantDirty = useFormState({ control: tenantForm.control }).isDirty;
+  const isLeaseDirty = useFormState({ control: leaseForm.control }).isDirty;
+  const isAccessDirty = useFormState({ control: access.form.control }).isDirty;
+  const isDirty = isTenantDirty || isLeaseDirty || isAccessDirty;
 
   function getValues(): CheckInValues {
     return { tenant: tenantForm.getValues(), lease: leaseForm.getValues(), ...access.form.getValues() };
@@ -68,5 +77,5 @@ export function useCheckInForms(
     };
   }
 
-  return { tenantForm, leaseForm, access, getValues, buildPayload };
+  return { tenantForm, leaseForm, access, isDirty, getValues, buildPayload };
 }

@@ -1,4 +1,4 @@
-import { type CredentialRequest, type OperationPayload, reportCode, shortTextSchema } from '@lintel/domain';
+import { type CredentialRequest, reportCode, shortTextSchema } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { useDevice } from '@/hooks/useDevice';
 
 import { useFacePhotoCleanup } from '../../credentials/biometrics/useFacePhotoCleanup';
 import { accessChoiceSchema, buildRequest, listPhotoIds } from '../../credentials/issue/accessChoice';
-import type { TenantFields } from '../tenancyFormSchemas';
+import type { CheckInPayload, TenantFields } from '../tenancyFormSchemas';
 import type { CheckInValues } from './draftStorage';
 import { groupRequestsByOccupant, restoreOccupants } from './restoreOccupants';
 
@@ -24,7 +24,7 @@ const formSchema = z.object({ occupants: z.array(occupantSchema) });
 
 /** The state of the access step. `rejectedPayload` restores the input and the ids of a rejected check-in. */
 export function useOccupantAccess(
-  rejectedPayload: OperationPayload<'checkInTenant'> | undefined,
+  rejectedPayload: CheckInPayload | undefined,
   draftOccupants: CheckInValues['occupants'] | undefined,
 ) {
   const { t } = useTranslation();
