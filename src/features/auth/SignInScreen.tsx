@@ -15,8 +15,8 @@ import { useRequestCode } from '@/hooks/queries/useSignIn';
 import { useAction } from '@/hooks/useAction';
 
 import { AuthScreen } from './AuthScreen';
+import { CONTACT_METHODS, type ContactMethod } from './contactMethods';
 
-const METHODS = ['phone', 'email'] as const;
 const phoneFormSchema = z.object({ address: phoneSchema });
 const emailFormSchema = z.object({ address: emailSchema });
 
@@ -33,7 +33,7 @@ function openVerifyScreen(address: string, resendDelaySeconds: number): void {
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const [method, setMethod] = useState<(typeof METHODS)[number]>('phone');
+  const [method, setMethod] = useState<ContactMethod>('phone');
   const phoneForm = useZodForm(phoneFormSchema, { address: '' });
   const emailForm = useZodForm(emailFormSchema, { address: '' });
   const form = method === 'phone' ? phoneForm : emailForm;
@@ -57,7 +57,7 @@ export function SignInScreen() {
   return (
     <AuthScreen title={t('auth.signIn')} message={t('auth.signInMessage')}>
       <ChipGroup label={t('auth.signInWith')}>
-        {METHODS.map((option) => (
+        {CONTACT_METHODS.map((option) => (
           <Chip
             key={option}
             label={t(`auth.methods.${option}`)}

@@ -6,36 +6,27 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { useZodForm } from '@/components/form/useZodForm';
-import { useToast } from '@/components/providers/ToastProvider';
 import { useUpdateOrganisation } from '@/hooks/queries/useUpdateOrganisation';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
-import { closeScreen } from '@/services/navigation';
 
 import { ConnectionRequiredBanner } from '../staff/ConnectionRequiredBanner';
 import { ManagersOnly } from '../staff/ManagersOnly';
+import { useSaveAndClose } from '../staff/useSaveAndClose';
 import { TimeZoneField } from './TimeZoneField';
 
 function OrganisationForm() {
   const { t } = useTranslation();
-  const showToast = useToast();
   const { organisation } = useAppSelector(selectProfile);
   const pickChangedFields = useChangedFields(organisation);
-  const updateOrganisation = useUpdateOrganisation();
+  const saveAndClose = useSaveAndClose(useUpdateOrganisation().mutateAsync);
   const form = useZodForm(organisationUpdateSchema, { name: organisation.name, timeZone: organisation.timeZone });
   return (
     <FormScreen
       title={t('settings.organisation')}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={async (fields) => {
-        const changedFields = pickChangedFields(fields);
-        if (changedFields) {
-          await updateOrganisation.mutateAsync(changedFields);
-          showToast(t('staff.saved'));
-        }
-        closeScreen();
-      }}
+      onSubmit={(fields) => saveAndClose(pickChangedFields(fields))}
     >
       <ConnectionRequiredBanner />
       <Card>

@@ -9,19 +9,17 @@ import { TextField } from '@/components/form/TextField';
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { useToast } from '@/components/providers/ToastProvider';
 import { useUpdateMember } from '@/hooks/queries/useMembers';
 import { areListsEqual } from '@/redux/selectors';
-import { closeScreen } from '@/services/navigation';
 
 import { AccessFields } from './AccessFields';
 import { ConnectionRequiredBanner } from './ConnectionRequiredBanner';
 import { type RouteMember, useRouteMember } from './useRouteMember';
+import { useSaveAndClose } from './useSaveAndClose';
 
 function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const updateMember = useUpdateMember(member.id);
+  const saveAndClose = useSaveAndClose(useUpdateMember(member.id).mutateAsync);
   const pickChangedFields = useChangedFields(member);
   const [originalScope] = useState(member.communityIds);
   const { displayName, role } = member;
@@ -32,14 +30,9 @@ function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember)
       title={isViewer ? t('staff.editProfile') : t('staff.editMember')}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={async ({ communityIds, ...fields }) => {
+      onSubmit={({ communityIds, ...fields }) => {
         const isScopeChanged = !areListsEqual(communityIds, originalScope);
-        const changedFields = pickChangedFields(isScopeChanged ? { ...fields, communityIds } : fields);
-        if (changedFields) {
-          await updateMember.mutateAsync(changedFields);
-          showToast(t('staff.saved'));
-        }
-        closeScreen();
+        return saveAndClose(pickChangedFields(isScopeChanged ? { ...fields, communityIds } : fields));
       }}
     >
       <ConnectionRequiredBanner />

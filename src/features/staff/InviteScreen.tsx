@@ -15,11 +15,10 @@ import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectProfile } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
 
+import { CONTACT_METHODS } from '../auth/contactMethods';
 import { AccessFields } from './AccessFields';
 import { ConnectionRequiredBanner } from './ConnectionRequiredBanner';
 import { ManagersOnly } from './ManagersOnly';
-
-const METHODS = ['phone', 'email'] as const;
 
 /** Only the address of the chosen method is validated. The other keeps its text. */
 const formSchema = z.discriminatedUnion('method', [
@@ -68,7 +67,7 @@ function InviteForm() {
           control={control}
           name="method"
           label={t('staff.inviteBy')}
-          options={METHODS.map((value) => ({ value, label: t(`auth.methods.${value}`) }))}
+          options={CONTACT_METHODS.map((value) => ({ value, label: t(`auth.methods.${value}`) }))}
         />
         {selectedMethod === 'phone' ? (
           <PhoneField control={control} name="phone" label={t('auth.phoneNumber')} hint={hint} isLast />

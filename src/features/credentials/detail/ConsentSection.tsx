@@ -8,8 +8,8 @@ import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { useMemberName } from '../../repairs/useMemberName';
 import { type BiometricType, ConsentNotice } from '../biometrics/ConsentNotice';
-import { useMemberName } from './useMemberName';
 
 export function ConsentSection({
   type,
@@ -20,7 +20,7 @@ export function ConsentSection({
 }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const memberName = useMemberName(consent.memberId);
+  const memberName = useMemberName(consent.memberId) ?? t('access.detail.otherMember');
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   return (
     <Section title={t('access.consent.heading')}>

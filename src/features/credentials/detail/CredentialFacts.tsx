@@ -9,8 +9,8 @@ import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
 
+import { useMemberName } from '../../repairs/useMemberName';
 import { useCredentialDescription } from '../useCredentialDescription';
-import { useMemberName } from './useMemberName';
 
 export function CredentialFacts({ credential, location }: { credential: Credential; location: RoomLocation }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function CredentialFacts({ credential, location }: { credential: Credenti
   const { start, end } = useCredentialDescription(credential);
   const { roomId, tenancyId, createdAt, revokedAt, removedByMemberId } = credential;
   const tenant = useTenant(useRoomRecords('tenancies', roomId).find(({ id }) => id === tenancyId));
-  const removerName = useMemberName(removedByMemberId);
+  const removerName = useMemberName(removedByMemberId) ?? t('access.detail.otherMember');
   const room = formatRoomLabel(location);
   return (
     <RowCard>
