@@ -263,6 +263,14 @@ describe('move-out', () => {
     expect(phone.device.shareText).toHaveBeenCalledWith(expect.stringContaining('Deposit refund: ¥2,500'));
   });
 
+  it('shares dates with ordinary spaces', async () => {
+    await pressButton('Confirm move-out');
+
+    await pressButton('Share');
+
+    expect(phone.device.shareText).toHaveBeenCalledWith(expect.not.stringContaining('\u00A0'));
+  });
+
   it('says that the door still opens while the move-out is queued', async () => {
     phone.goOffline();
 

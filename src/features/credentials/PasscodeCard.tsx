@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { replaceNoBreakSpaces } from '@/i18n/replaceNoBreakSpaces';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
@@ -61,7 +62,7 @@ export function PasscodeCard({ passcode, period, shareMessage, credential, isVoi
             icon="share-outline"
             variant="outline"
             isFlexible
-            onPress={() => void shareText(shareMessage).catch(showError)}
+            onPress={() => void shareText(replaceNoBreakSpaces(shareMessage)).catch(showError)}
           />
         </Row>
       )}

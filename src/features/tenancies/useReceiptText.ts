@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { replaceNoBreakSpaces } from '@/i18n/replaceNoBreakSpaces';
 
 /** The receipt's facts as rows for the screen, and the whole receipt as a message. */
 export function useReceiptText(tenancy: Tenancy) {
@@ -27,5 +28,7 @@ export function useReceiptText(tenancy: Tenancy) {
     { label: t('moveOut.deduction'), value: formatMoney(tenancy.depositDeduction) },
     { label: t('moveOut.refund'), value: formatMoney(getDepositRefund(tenancy)) },
   ].map((row) => t('moveOut.receiptLine', row));
-  return { tenantName, roomAddress, detailRows, message: [t('moveOut.receipt'), ...messageLines].join('\n') };
+  const message = replaceNoBreakSpaces([t('moveOut.receipt'), ...messageLines].join('\n'));
+
+  return { tenantName, roomAddress, detailRows, message };
 }
