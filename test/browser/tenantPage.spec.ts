@@ -70,6 +70,7 @@ test('the tenant page keeps its text and photo without a connection', async ({
 });
 
 test('the tenant page leaves out a file that is not a photo, and says so', async ({ app, page, tenancy, strings }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
   await addPhoto(page, strings, Buffer.from('not a photo'));
 
   await expect(page.getByText(strings.notAPhoto)).toBeInViewport();
