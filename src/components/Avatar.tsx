@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors, radius, sizes, type Tone, useTheme } from '@/theme';
+import { brandColors, radius, sizes, type Tone, useFillStyles } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,8 +18,8 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone | 'onHeader' }) {
-  const { tones } = useTheme();
-  const fill = { backgroundColor: tone === 'onHeader' ? brandColors.translucentWhite : tones[tone].fill };
+  const fills = useFillStyles();
+  const fill = tone === 'onHeader' ? styles.onHeader : fills[tone];
   const isPhoneNumber = name.startsWith('+');
   return (
     <View style={[styles.avatar, fill]} aria-hidden>
@@ -42,4 +42,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  onHeader: { backgroundColor: brandColors.translucentWhite },
 });

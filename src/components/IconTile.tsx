@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, type Tone, useTheme } from '@/theme';
+import { radius, type Tone, useFillStyles } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -13,7 +13,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'info', size = 'row' }: IconTileProps) {
-  const fill = { backgroundColor: useTheme().tones[tone].fill };
+  const fill = useFillStyles()[tone];
   return (
     <View style={[styles.tile, styles[size], fill]}>
       <Icon name={icon} size={ICON_SIZES[size]} color={tone} />

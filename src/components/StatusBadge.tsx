@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone, useTheme } from '@/theme';
+import { radius, spacing, type Tone, useFillStyles, useSolidFillStyles } from '@/theme';
 
 import { Text } from './Text';
 
 export function StatusBadge({ label, tone }: { label: string; tone: Tone }) {
-  const { text, fill } = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
-      <View style={[styles.dot, { backgroundColor: text }]} />
+    <View style={[styles.badge, useFillStyles()[tone]]}>
+      <View style={[styles.dot, useSolidFillStyles()[tone]]} />
       <Text variant="badge" color={tone} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ForegroundColor, typography, useForegroundColor } from '@/theme';
+import { type ForegroundColor, typography, useForegroundStyles } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -13,8 +13,8 @@ interface TextProps extends NativeTextProps {
 export const MAX_FONT_SCALE = 1.6;
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const textStyle = { color: useForegroundColor(color), textAlign: align };
-  return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[typography[variant], textStyle, style]} {...props} />
-  );
+  const textStyle = [styles[variant], useForegroundStyles()[color], align && styles[align], style];
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle} {...props} />;
 }
+
+const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' }, right: { textAlign: 'right' } });

@@ -28,6 +28,7 @@ export const lightColors = {
   border: '#E3E7EE',
   outline: '#C5CCD8',
   backdrop: 'rgba(14, 19, 32, 0.55)',
+  pressed: 'rgba(27, 35, 51, 0.12)',
 };
 
 export type Colors = typeof lightColors;
@@ -45,6 +46,7 @@ export const darkColors: Colors = {
   border: '#2B3550',
   outline: '#465372',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  pressed: 'rgba(241, 244, 250, 0.12)',
 };
 
 export const lightTones: ToneColors = {

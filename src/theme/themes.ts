@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Colors, darkColors, darkTones, lightColors, lightTones, type Tone, type ToneColors } from './colors';
+import { type Colors, darkColors, darkTones, lightColors, lightTones, type ToneColors } from './colors';
 
 export interface Theme {
   isDark: boolean;
@@ -16,17 +16,6 @@ export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
   return use(ThemeContext);
-}
-
-export type ForegroundColor = 'text' | 'muted' | 'primary' | 'onPrimary' | 'onHeader' | Tone;
-
-function isTone(color: ForegroundColor): color is Tone {
-  return color in lightTones;
-}
-
-export function useForegroundColor(color: ForegroundColor): string {
-  const { colors, tones } = useTheme();
-  return isTone(color) ? tones[color].text : colors[color];
 }
 
 /** Builds a component's style sheet once for each theme, and returns the hook that picks one. */
