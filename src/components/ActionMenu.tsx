@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { RowCard } from './Card';
 import type { IconName } from './Icon';
@@ -52,7 +53,7 @@ function ActionRow({ action, onClose }: { action: MenuAction; onClose: () => voi
 
 /** A "more" button that opens a sheet of actions. It is hidden when there are none. */
 export function ActionMenu({ title, actions, variant = 'header' }: ActionMenuProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   if (!actions.some(Boolean)) return null;

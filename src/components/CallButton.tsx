@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { IconButton } from './IconButton';
 
 export function CallButton({ name, phone }: { name: string; phone: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { callPhone } = useDevice();
   const showError = useErrorToast();
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectCommunityFilter } from '@/redux/selectors';
 import { communitySelected } from '@/redux/slices/filterSlice';
@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 
 /** Narrows Home and the tabs to one community. `useFilteredTable` follows it. */
 export function CommunitySelector({ variant = 'translucent' }: { variant?: 'solid' | 'translucent' }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const communities = useAppSelector(selectCommunities);

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { Button } from './Button';
@@ -35,7 +35,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const confirmation = useAction(async () => {
     await onConfirm();

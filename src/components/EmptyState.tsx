@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { spacing, type Tone } from '@/theme';
 
 import { EmptyArtwork } from './artwork/EmptyArtwork';
@@ -38,7 +38,7 @@ export function EmptyState({ icon, tone = 'info', title, message, children }: Em
 }
 
 export function NoResults() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState icon="search" tone="neutral" title={t('common.noResults')} message={t('common.noResultsMessage')} />
   );

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { StatusBadge } from './StatusBadge';
 
 /** Marks a record with `isQueued`. */
 export function QueuedBadge() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <StatusBadge label={t('common.queued')} tone="neutral" />;
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsListExpanded } from '@/hooks/useIsListExpanded';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppSelector } from '@/redux/hooks';
 import { selectIsLoading } from '@/redux/selectors';
@@ -12,6 +13,8 @@ import { createStylesHook, radius, sizes, spacing } from '@/theme';
 import { Divider } from './Card';
 import { Skeleton } from './Skeleton';
 
+/** As many rows as fit above the keyboard. */
+const COLLAPSED_ROW_COUNT = 4;
 const FIRST_PAGE_SIZE = 40;
 
 export const FLASH_LIST_PROPS = {
@@ -25,6 +28,8 @@ interface RecordListProps<Item> {
   items: readonly Item[];
   /** Only the rows that the user has scrolled to are sorted. Without it, `items` is in order. */
   compareItems?: (first: Item, second: Item) => number;
+  /** The search text that `items` match. */
+  query?: string;
   /** Rows are recycled, so they must keep no state of their own. */
   renderItem: (item: Item) => ReactElement;
   /** `rows` share one card. With `cards`, each item draws its own. */
@@ -36,14 +41,15 @@ interface RecordListProps<Item> {
 
 /** A virtualised list of cached records, with pull-to-refresh and a skeleton during a full sync. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { items, compareItems, renderItem, variant = 'rows', header, emptyState, hasFloatingButton } = props;
+  const { items, compareItems, query, renderItem, variant = 'rows', header, emptyState, hasFloatingButton } = props;
   const styles = useStyles();
   const isLoading = useAppSelector(selectIsLoading);
   const refreshControl = usePullToRefresh();
   const insets = useSafeAreaInsets();
-  const [rowLimit, setRowLimit] = useState(FIRST_PAGE_SIZE);
+  const [pageLimit, setPageLimit] = useState(FIRST_PAGE_SIZE);
+  const rowLimit = useIsListExpanded(query) ? pageLimit : COLLAPSED_ROW_COUNT;
   const rows = useMemo(
-    () => (compareItems ? takeSorted(items, rowLimit, compareItems) : items),
+    () => (compareItems ? takeSorted(items, rowLimit, compareItems) : items.slice(0, rowLimit)),
     [items, rowLimit, compareItems],
   );
   const paddingBottom = spacing.lg + (hasFloatingButton ? sizes.control + spacing.lg : insets.bottom);
@@ -71,7 +77,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         </View>
       }
       ListEmptyComponent={isLoading ? <Skeleton /> : emptyState}
-      onEndReached={() => setRowLimit(Math.max(rowLimit, 2 * rows.length))}
+      onEndReached={() => setPageLimit(Math.max(pageLimit, 2 * rows.length))}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       {...FLASH_LIST_PROPS}

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, fontFaces, radius, shadows, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -18,7 +18,7 @@ interface SearchBarProps {
 }
 
 export function SearchBar(props: SearchBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <View style={styles.bar}>

@@ -5,11 +5,11 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -28,7 +28,7 @@ interface SheetProps {
 
 // The library's own backdrop, background and handle have accessible names in English only.
 function Backdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -61,7 +61,7 @@ function useAndroidBackButton(onPress: () => void): void {
 
 /** A bottom sheet that is open while it is mounted. It holds choices; text input belongs on a form screen. */
 export function Sheet({ title, hasNativeGestures, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };

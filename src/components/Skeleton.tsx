@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius } from '@/theme';
 
 import { Card } from './Card';
@@ -8,7 +8,7 @@ import { Column, Row } from './Stack';
 
 /** The shape of a list while its records load. */
 export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <Column gap="md" accessible role="progressbar" aria-label={t('common.loading')}>

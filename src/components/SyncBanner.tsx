@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems, selectRejectedItems } from '@/redux/selectors';
 
@@ -11,7 +11,7 @@ function openSyncScreen(): void {
 }
 
 function ConnectionBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const connection = useAppSelector((state) => state.syncStatus.connection);
   const progress = useAppSelector((state) => state.replica.cache.fullSyncProgress);
   const queuedCount = useAppSelector((state) => selectQueuedItems(state).length);
@@ -34,7 +34,7 @@ function ConnectionBanner() {
 
 /** Says on any list when edits are rejected or waiting, or storage fails. It is empty while all is well. */
 export function SyncBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const rejectedCount = useAppSelector((state) => selectRejectedItems(state).length);
   const hasStorageProblem = useAppSelector(
     (state) => state.syncStatus.hasCacheWriteFailed || state.replica.unreadableItemCount > 0,

@@ -1,13 +1,14 @@
 import { type CalendarDate, getCalendarDate, getTimeOfDay, type LeaseDates, type Timestamp } from '@lintel/domain';
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
+import { useTranslate } from './useTranslate';
+
 /** Formats dates in the user's language, and instants in the organisation's time zone. */
 export function useFormatters() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const timeZone = useAppSelector(selectTimeZone);
   const now = useAppSelector(selectNow);
 

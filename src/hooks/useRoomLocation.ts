@@ -1,13 +1,20 @@
 import type { RoomLocation } from '@lintel/domain';
+import { shallowEqual } from 'react-redux';
 
-import { useRecord } from './useRecords';
+import { useAppSelector } from '@/redux/hooks';
+import { selectChunks } from '@/redux/selectors';
+import { type Chunks, findRecord } from '@/services/sync/chunks';
+
+function findRoomLocation(chunks: Chunks, roomId: string) {
+  const room = findRecord(chunks, 'rooms', roomId);
+  const building = room && findRecord(chunks, 'buildings', room.buildingId);
+  const community = room && findRecord(chunks, 'communities', room.communityId);
+  return building && community ? { room, building, community } : undefined;
+}
 
 /** The room with its building and community, even if they are soft-deleted, since history keeps the names. */
 export function useRoomLocation(roomId: string | null | undefined) {
-  const room = useRecord('rooms', roomId);
-  const building = useRecord('buildings', room?.buildingId);
-  const community = useRecord('communities', room?.communityId);
-  return room && building && community ? { room, building, community } : undefined;
+  return useAppSelector((state) => (roomId ? findRoomLocation(selectChunks(state), roomId) : undefined), shallowEqual);
 }
 
 /** For example `Building A · 301`. */

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateRejection } from '@/i18n/translateError';
 import { useAppSelector } from '@/redux/hooks';
 import { selectRejection } from '@/redux/selectors';
@@ -9,7 +9,7 @@ import { Banner } from '../Banner';
 
 /** Says why the server rejected the edit that this form was opened to correct. */
 export function RejectionBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { rejectedItemId } = useLocalSearchParams<{ rejectedItemId?: string }>();
   const rejection = useAppSelector((state) => selectRejection(state, rejectedItemId));
   if (!rejection) return null;

@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
@@ -19,7 +20,7 @@ export function StepperField<Values extends FieldValues, Output>({
   label,
   max,
 }: StepperFieldProps<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { value, setValue } = useField({ control, name });
   const count = Number(value);
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, fontFaces, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
@@ -49,7 +49,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
     ...inputProps
   } = props;
   const { value, setValue, markTouched, registerInput, error: schemaError } = useField({ control, name });
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateValidationCode } from '@/i18n/translateError';
 
 /** Binds a control to one text value of a react-hook-form form. */
@@ -10,7 +10,7 @@ export interface FieldBinding<Values extends FieldValues, Output> {
 }
 
 export function useField<Values extends FieldValues, Output>({ control, name }: FieldBinding<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { field, fieldState } = useController({ control, name });
   const value: string = field.value ?? '';
   return {

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -17,7 +17,7 @@ interface LeaveGuardOptions {
 
 /** Asks before the screen closes. The screen renders `dialog`. */
 export function useLeaveGuard({ isGuarded, onStepBack, texts }: LeaveGuardOptions) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | 'close' | null>(null);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme';
 
 import { Screen } from './Screen';
@@ -9,7 +9,7 @@ import { TabHeader } from './TabHeader';
 
 /** A screen under the app's name, for states in which there is no member or record to show. */
 export function BrandedScreen({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen>
       <TabHeader title={t('common.appName')} />

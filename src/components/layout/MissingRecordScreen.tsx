@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectIsLoading } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
@@ -12,7 +11,7 @@ import { DetailScreen } from './DetailScreen';
 
 /** Replaces a screen whose record is still loading, deleted or outside the member's scope. */
 export function MissingRecordScreen({ title }: { title: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isLoading = useAppSelector(selectIsLoading);
   return (
     <DetailScreen title={title} isExtended={false}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 import { createStylesHook, radius, spacing } from '@/theme';
 
@@ -26,7 +26,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onClose, trailing, accessory, isExtended }: ScreenHeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const topPadding = { paddingTop: useSafeAreaInsets().top + spacing.md };
   return (

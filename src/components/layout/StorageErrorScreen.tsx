@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { BrandedScreen } from './BrandedScreen';
 
 export function StorageErrorScreen({ onRetry }: { onRetry: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BrandedScreen>
       <EmptyState

@@ -1,10 +1,12 @@
 import { LANGUAGES } from '@lintel/domain';
 import { getLocales } from 'expo-localization';
 import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useDevice } from '@/hooks/useDevice';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { TranslateContext } from '@/hooks/useTranslate';
 import { i18n } from '@/i18n';
 import type { KeyValueStorage } from '@/services/device/storageServices';
 import { STORAGE_KEYS } from '@/services/storageKeys';
@@ -31,6 +33,7 @@ async function loadPreferences(storage: KeyValueStorage): Promise<Preferences> {
 }
 
 export function PreferencesProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
   const { keyValueStorage } = useDevice();
   const [preferences, setPreferences] = useState<Preferences | null>(null);
 
@@ -48,7 +51,11 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
     await i18n.changeLanguage(nextPreferences.language);
     await keyValueStorage.setItem(STORAGE_KEYS.preferences, JSON.stringify(nextPreferences));
   };
-  return <PreferencesContext value={{ ...preferences, updatePreferences }}>{children}</PreferencesContext>;
+  return (
+    <PreferencesContext value={{ ...preferences, updatePreferences }}>
+      <TranslateContext value={t}>{children}</TranslateContext>
+    </PreferencesContext>
+  );
 }
 
 export function usePreferences(): PreferencesContextValue {

@@ -1,11 +1,11 @@
 import { compareNaturally } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { OptionSheet } from '@/components/OptionSheet';
 import type { ActivityFilter } from '@/hooks/queries/useActivityEvents';
 import { useTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 
@@ -48,7 +48,7 @@ export function ActivityFilters({
   filter: ActivityFilter;
   onChange: (filter: ActivityFilter) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const communityOptions = useAppSelector(selectCommunities).map(({ id, name }) => ({ value: id, label: name }));
   const memberOptions = useTable('members')
     .map(({ id, displayName }) => ({ value: id, label: displayName }))

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -10,13 +9,14 @@ import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { type ActivityFilter, useActivityEvents } from '@/hooks/queries/useActivityEvents';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateError } from '@/i18n/translateError';
 import { spacing } from '@/theme';
 
 import { ActivityListItem } from './ActivityListItem';
 
 export function ActivityList({ filter, onClearFilter }: { filter: ActivityFilter; onClearFilter: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const showError = useErrorToast();
   const {

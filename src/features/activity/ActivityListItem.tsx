@@ -1,10 +1,10 @@
 import { type ActivityEvent, addDays, type CalendarDate, getCalendarDate } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectTimeZone, selectToday } from '@/redux/selectors';
 import { createStylesHook, radius, spacing } from '@/theme';
@@ -12,7 +12,7 @@ import { createStylesHook, radius, spacing } from '@/theme';
 import { ActivityRow } from './ActivityRow';
 
 function useDayLabel(date: CalendarDate): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
   if (date === today) return t('activity.today');

@@ -1,11 +1,11 @@
 import { type ActivityEvent, getTimeOfDay } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { RowContainer } from '@/components/ListRow';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectTimeZone } from '@/redux/selectors';
 
@@ -14,7 +14,7 @@ import { ACTION_APPEARANCES } from './actionAppearances';
 
 export function ActivityRow({ event }: { event: ActivityEvent }) {
   const { at, memberName, subjectName, communityName, buildingName, roomId, roomNumber } = event;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const timeZone = useAppSelector(selectTimeZone);
   // A newer server can log an action that this version of the app does not know.
   const action = event.action in ACTION_APPEARANCES ? event.action : 'unknown';

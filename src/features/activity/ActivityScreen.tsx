@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { ActivityFilter } from '@/hooks/queries/useActivityEvents';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 import { spacing } from '@/theme';
@@ -15,7 +15,7 @@ import { ActivityFilters } from './ActivityFilters';
 import { ActivityList } from './ActivityList';
 
 export function ActivityScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { organisation } = useAppSelector(selectProfile);
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
   const [filter, setFilter] = useState<ActivityFilter>({ memberId });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { GradientHeader } from '@/components/layout/GradientHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, spacing } from '@/theme';
 
 import { LanguageToggle } from './LanguageToggle';
@@ -26,7 +26,7 @@ interface AuthScreenProps {
 }
 
 export function AuthScreen({ title, message, isCompact, children }: AuthScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const { width, height } = useWindowDimensions();

@@ -1,10 +1,10 @@
 import { normalizeSymbols } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useFieldStyles } from '@/components/form/Field';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius } from '@/theme';
 
 export const CODE_LENGTH = 6;
@@ -17,7 +17,7 @@ interface CodeInputProps {
 
 /** Six boxes under one invisible input, so that paste and one-time-code autofill work. */
 export function CodeInput({ value, hasError, onChange }: CodeInputProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   return (

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { useAccount } from '@/hooks/queries/useAccount';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems } from '@/redux/selectors';
 import { clearPhotoCache } from '@/services/photos/clearPhotoCache';
@@ -19,7 +19,7 @@ import { SignOutButton } from './SignOutButton';
 
 /** Replaces every screen of a deactivated member. The sync loop goes on, and notices a reactivation. */
 export function DeactivatedScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: account } = useAccount();
   const queuedCount = useAppSelector(selectQueuedItems).length;
   const [isCreating, setIsCreating] = useState(false);

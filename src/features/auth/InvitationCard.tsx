@@ -1,6 +1,5 @@
 import type { ReceivedInvitation } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,11 +10,12 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAcceptInvitation, useDeclineInvitation } from '@/hooks/queries/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook } from '@/theme';
 
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
   const { id, organisationName, inviterName, role } = invitation;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const [isDeclining, setIsDeclining] = useState(false);
   const acceptance = useAction(useAcceptInvitation(id).mutateAsync);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -6,10 +5,11 @@ import { usePreferences } from '@/components/providers/PreferencesProvider';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import { brandColors, radius, sizes, spacing } from '@/theme';
 
 export function LanguageToggle() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, updatePreferences } = usePreferences();
   const showError = useErrorToast();
   const toggleLanguage = () => void updatePreferences({ language: language === 'en' ? 'zh' : 'en' }).catch(showError);

@@ -1,5 +1,4 @@
 import type { Account } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { RowCard } from '@/components/Card';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
 import { useSwitchMembership } from '@/hooks/queries/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, useTheme } from '@/theme';
 
 interface MembershipListProps {
@@ -19,7 +19,7 @@ interface MembershipListProps {
 
 /** The account's organisations. Pressing one switches to it. */
 export function MembershipList({ account, isOutlined }: MembershipListProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   const switchMembership = useSwitchMembership();

@@ -1,9 +1,9 @@
 import { nameSchema, optionalNameSchema } from '@lintel/domain';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export const newOrganisationSchema = z.object({ name: nameSchema, displayName: optionalNameSchema });
 
@@ -12,7 +12,7 @@ interface NewOrganisationFieldsProps {
 }
 
 export function NewOrganisationFields({ control }: NewOrganisationFieldsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <TextField

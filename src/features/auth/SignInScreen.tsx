@@ -1,7 +1,6 @@
 import { DomainError, emailSchema, LIMITS, phoneSchema } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Text } from '@/components/Text';
 import { useRequestCode } from '@/hooks/queries/useSignIn';
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AuthScreen } from './AuthScreen';
 
@@ -32,7 +32,7 @@ function openVerifyScreen(address: string, resendDelaySeconds: number): void {
 }
 
 export function SignInScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [method, setMethod] = useState<(typeof METHODS)[number]>('phone');
   const phoneForm = useZodForm(phoneFormSchema, { address: '' });
   const emailForm = useZodForm(emailFormSchema, { address: '' });

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useAuth } from '@/components/providers/AuthProvider';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems } from '@/redux/selectors';
 
 export function SignOutButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const auth = useAuth();
   const memberSession = useMemberSession();
   const queuedCount = useAppSelector(selectQueuedItems).length;

@@ -1,7 +1,6 @@
 import { formatAddress, LIMITS } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { Column } from '@/components/Stack';
 import { useRequestCode, useVerifyCode } from '@/hooks/queries/useSignIn';
 import { useAction } from '@/hooks/useAction';
 import { useSecondsUntil } from '@/hooks/useSecondsUntil';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AuthScreen } from './AuthScreen';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -20,7 +20,7 @@ function restartResendCountdown(): void {
 }
 
 export function VerifyScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const { address = '', resendAtMs = '0' } = useLocalSearchParams<{ address?: string; resendAtMs?: string }>();
   const secondsUntilResend = useSecondsUntil(Number(resendAtMs));

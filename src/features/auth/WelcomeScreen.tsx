@@ -1,6 +1,5 @@
 import { formatAddress } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -9,6 +8,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/queries/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AuthScreen } from './AuthScreen';
 import { InvitationCard } from './InvitationCard';
@@ -17,7 +17,7 @@ import { NewOrganisationForm } from './NewOrganisationForm';
 
 /** For a token that acts for no organisation yet. */
 export function WelcomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { session, signOut } = useAuth();
   const { data: account, isFetched } = useAccount();
   const signingOut = useAction(signOut);

@@ -1,11 +1,11 @@
 import { buildingFieldsSchema, createNumberTextSchema, floorSchema } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { DoorIdCard } from './DoorIdCard';
 
@@ -20,7 +20,7 @@ interface BuildingFormProps {
 }
 
 export function BuildingForm({ title, communityName, initialFields, onSubmit }: BuildingFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useZodForm(formSchema, {
     name: initialFields?.name ?? '',
     floors: String(initialFields?.floors ?? ''),

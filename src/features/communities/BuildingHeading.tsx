@@ -1,7 +1,6 @@
 import type { Room } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
@@ -9,13 +8,14 @@ import { QueuedBadge } from '@/components/QueuedBadge';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { sizes, spacing } from '@/theme';
 
 import { DeleteDialog } from './DeleteDialog';
 
 export function BuildingHeading({ building, rooms }: { building: CachedRecord<'buildings'>; rooms: Room[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canManage = usePermission('manageProperties');
   const [isDeleting, setIsDeleting] = useState(false);
   const params = { buildingId: building.id };

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NoResults } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
@@ -10,6 +9,7 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 import { createTextMatcher } from '@/services/search';
@@ -18,7 +18,7 @@ import { CommunityCard } from './CommunityCard';
 import { NoCommunities } from './NoCommunities';
 
 export function CommunitiesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const communities = useAppSelector(selectCommunities);
   const canCreate = usePermission('manageProperties');
   const [query, setQuery] = useState('');
@@ -33,6 +33,7 @@ export function CommunitiesScreen() {
       <RecordList
         variant="cards"
         items={communities.filter(({ name, city }) => matchesQuery(name) || matchesQuery(city))}
+        query={query}
         renderItem={(community) => <CommunityCard community={community} />}
         header={<SyncBanner />}
         emptyState={communities.length > 0 ? <NoResults /> : <NoCommunities />}

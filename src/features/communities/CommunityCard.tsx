@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { spacing } from '@/theme';
 
@@ -17,7 +17,7 @@ import { OccupancyBar } from './OccupancyBar';
 import { formatOccupancy, useRoomCounts } from './useRoomCounts';
 
 export function CommunityCard({ community }: { community: CachedRecord<'communities'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const counts = useRoomCounts(community.id);
   const hasMenu = usePermission('manageProperties');

@@ -1,11 +1,11 @@
 import { communityFieldsSchema } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { DoorIdCard } from './DoorIdCard';
 
@@ -18,7 +18,7 @@ interface CommunityFormProps {
 }
 
 export function CommunityForm({ title, initialFields, onSubmit }: CommunityFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useZodForm(
     communityFieldsSchema,
     initialFields ?? { name: '', city: '', address: '', doorSystemSiteId: '' },

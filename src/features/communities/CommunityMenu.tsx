@@ -1,10 +1,10 @@
 import type { Community } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/ActionMenu';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { DeleteDialog } from './DeleteDialog';
 import { useRoomCounts } from './useRoomCounts';
@@ -16,7 +16,7 @@ interface CommunityMenuProps {
 }
 
 export function CommunityMenu({ community: { id: communityId, name }, variant, onDeleted }: CommunityMenuProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canManage = usePermission('manageProperties');
   const { occupied } = useRoomCounts(communityId);
   const [isDeleting, setIsDeleting] = useState(false);

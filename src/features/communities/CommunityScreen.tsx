@@ -1,6 +1,5 @@
 import { compareNaturally, isNotDeleted } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Chip, ChipScroller } from '@/components/Chip';
@@ -12,6 +11,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SyncBanner } from '@/components/SyncBanner';
 import { usePermission } from '@/hooks/usePermission';
 import { useRecord, useTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { useBuildingRooms } from '../rooms/useBuildingRooms';
@@ -21,7 +21,7 @@ import { CommunitySummary } from './CommunitySummary';
 import { FloorGrid } from './FloorGrid';
 
 export function CommunityScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { communityId, buildingId } = useLocalSearchParams<{ communityId: string; buildingId?: string }>();
   const canManage = usePermission('manageProperties');
   const community = useRecord('communities', communityId);

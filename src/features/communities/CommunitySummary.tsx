@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/Card';
 import { QueuedBadge } from '@/components/QueuedBadge';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { OccupancyBar } from './OccupancyBar';
 import { formatOccupancy, useRoomCounts } from './useRoomCounts';
 
 export function CommunitySummary({ community }: { community: CachedRecord<'communities'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const counts = useRoomCounts(community.id);
   const { occupied, total } = counts;
   return (

@@ -1,9 +1,9 @@
 import type { Edit } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 interface DeleteDialogProps {
   name: string;
@@ -15,7 +15,7 @@ interface DeleteDialogProps {
 
 /** Confirms the deletion of a community, building or room. */
 export function DeleteDialog({ name, message, edit, onDeleted, onClose }: DeleteDialogProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showToast = useToast();
 

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRecord, useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { BuildingForm } from './BuildingForm';
 
 export function EditBuildingScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { buildingId } = useLocalSearchParams<{ buildingId: string }>();
   const building = useRetainedRecord('buildings', buildingId);
   const community = useRecord('communities', building?.communityId);

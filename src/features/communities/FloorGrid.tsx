@@ -1,27 +1,31 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeaderExtension } from '@/components/layout/ScreenHeader';
 import { FLASH_LIST_PROPS } from '@/components/RecordList';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsListExpanded } from '@/hooks/useIsListExpanded';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { buildGridRows, getColumnCount, type GridRow } from './gridRows';
 import { RoomTile } from './RoomTile';
 
+const COLLAPSED_ROW_COUNT = 2;
+
 /** One building's rooms by floor. `children` scroll with the grid, above it. */
 export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[]; children: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const refreshControl = usePullToRefresh({ isOnHeader: true });
   const columnCount = getColumnCount(rooms, useIsNarrow() ? 3 : 4);
   const rows = buildGridRows(rooms, columnCount);
+  const isExpanded = useIsListExpanded();
   const hasWrappedFloors = rows.some(({ isFirstOfFloor }) => !isFirstOfFloor);
 
   function renderRow({ item: row, index }: { item: GridRow; index: number }) {
@@ -49,7 +53,7 @@ export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[];
 
   return (
     <FlashList
-      data={rows}
+      data={isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}
       renderItem={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/useDevice';
 import { useRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { BuildingForm } from './BuildingForm';
 
 export function NewBuildingScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { communityId } = useLocalSearchParams<{ communityId: string }>();
   const community = useRecord('communities', communityId);
   const { createId } = useDevice().cryptography;

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/useDevice';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { CommunityForm } from './CommunityForm';
 
 export function NewCommunityScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId } = useDevice().cryptography;
   const rejectedItem = useRejectedItem('createCommunity');
   const submitEdit = useSubmitEdit();

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function NoCommunities() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canCreate = usePermission('manageProperties');
   if (!canCreate) {
     return (

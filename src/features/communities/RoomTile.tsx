@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
-import { radius, spacing, useTheme } from '@/theme';
+import { radius, spacing, useFillStyles } from '@/theme';
 
 import { useRoomState } from '../rooms/useRoomState';
 
 export function RoomTile({ room }: { room: CachedRecord<'rooms'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { status, label, tone, tenant } = useRoomState(room);
-  const fill = { backgroundColor: useTheme().tones[tone].fill };
+  const fill = useFillStyles()[tone];
   const shortLabel = status === 'maintenance' ? t('rooms.maintenanceShort') : label;
   return (
     <Touchable

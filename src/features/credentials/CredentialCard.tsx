@@ -1,16 +1,16 @@
 import { compareStrings } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card, RowCard } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CredentialRow } from './CredentialRow';
 
 /** The few credentials of one room or tenancy, with their live states. */
 export function CredentialCard({ credentials }: { credentials: CachedRecord<'credentials'>[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   if (credentials.length === 0) {
     return (

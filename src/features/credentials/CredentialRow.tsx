@@ -1,8 +1,8 @@
 import { isRevocationStarted } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CredentialBadge } from './CredentialBadge';
@@ -17,7 +17,7 @@ interface CredentialRowProps {
 }
 
 export function CredentialRow({ credential, isNarrow }: CredentialRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { typeName, end, explanation } = useCredentialDescription(credential);
   const validity = !isRevocationStarted(credential) && t('credentials.until', { date: end });
   return (

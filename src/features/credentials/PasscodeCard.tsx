@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
@@ -23,7 +23,7 @@ interface PasscodeCardProps {
 }
 
 export function PasscodeCard({ passcode, period, shareMessage, credential, isVoid }: PasscodeCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { copyText, shareText } = useDevice();
   const showToast = useToast();

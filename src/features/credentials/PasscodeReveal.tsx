@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { ResultHeading } from '@/components/ResultHeading';
 import { Text } from '@/components/Text';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateRejection } from '@/i18n/translateError';
 import { useAppSelector } from '@/redux/hooks';
 import { selectRejection } from '@/redux/selectors';
@@ -33,7 +33,7 @@ export interface RevealedPasscodes {
 /** Shows new passcodes once. The flow holds them in component state, so they reach no route parameter. */
 export function PasscodeReveal(props: RevealedPasscodes & { title: string }) {
   const { title, itemId, roomId, period, passcodes, fingerprintIds = [] } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [index, setIndex] = useState(0);
   const location = useRoomLocation(roomId);
   const entry = passcodes[index];

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useUnconfirmedRemovals } from './useUnconfirmedRemovals';
 
 /** The red alert on Home. */
 export function RevocationAlert() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const removals = useUnconfirmedRemovals();
   const firstLocation = useRoomLocation(removals[0]?.roomId);
   if (removals.length === 0) return null;

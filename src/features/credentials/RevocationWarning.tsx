@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/Banner';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { hasUnremovedAccess } from './useUnconfirmedRemovals';
 
 /** Warns, on a room and during its check-in, that earlier access has not been confirmed as removed. */
 export function RevocationWarning({ roomId }: { roomId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const revokingCredentials = useRoomRecords('credentials', roomId).filter(({ state }) => state === 'revoking');
   const hasOldKeys = useRoomRecords('tenancies', roomId).some(hasUnremovedAccess);
   const [message] = [

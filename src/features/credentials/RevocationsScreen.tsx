@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,12 +9,13 @@ import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AccessRow } from './list/AccessRow';
 import { type UnconfirmedRemoval, useUnconfirmedRemovals } from './useUnconfirmedRemovals';
 
 function RemovalRow({ removal }: { removal: UnconfirmedRemoval }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const location = useRoomLocation(removal.roomId);
   const tenant = useTenant(removal.kind === 'unmanagedAccess' ? removal.tenancy : undefined);
   const address = location && formatRoomAddress(location);
@@ -44,7 +44,7 @@ function RemovalRow({ removal }: { removal: UnconfirmedRemoval }) {
 }
 
 export function RevocationsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const removals = useUnconfirmedRemovals();
   const isRetrying = removals.some(({ kind }) => kind === 'credential');
   return (

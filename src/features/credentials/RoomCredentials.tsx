@@ -1,11 +1,11 @@
 import type { Room } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { Section } from '@/components/Section';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
 
@@ -14,7 +14,7 @@ import { isHistorical } from './credentialStatus';
 import { useIssueMenu } from './issue/useIssueMenu';
 
 export function RoomCredentials({ room }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const now = useAppSelector(selectNow);
   const credentials = useRoomRecords('credentials', room.id);
   const currentCredentials = credentials.filter((credential) => !isHistorical(credential, now));

@@ -1,9 +1,9 @@
 import { ENROLMENT_WINDOW_SECONDS, getValidityDates, type Timestamp } from '@lintel/domain';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectProfile } from '@/redux/selectors';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -28,7 +28,7 @@ function explainState(t: TFunction, credential: CachedRecord<'credentials'>, now
 
 /** A credential in the user's words, with what the member can do about it. */
 export function useCredentialDescription(credential: CachedRecord<'credentials'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatDateRange, formatDateTime } = useFormatters();
   const formatTimeRange = useTimeRangeFormatter();
   const { member, organisation } = useAppSelector(selectProfile);

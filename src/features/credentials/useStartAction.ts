@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/providers/ToastProvider';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import type { CredentialAction } from './credentialActions';
 import { getEnrolmentRoute } from './credentialRoutes';
@@ -13,7 +13,7 @@ export type PromptedAction = (typeof PROMPTED_ACTIONS)[number];
 
 /** Returns the press handler of a credential's action buttons. */
 export function useStartAction(credentialId: string, openPrompt: (action: PromptedAction) => void) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const retrySync = useRetrySync();
   const openEnrolment = () => router.push(getEnrolmentRoute([credentialId]));

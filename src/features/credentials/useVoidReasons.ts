@@ -1,7 +1,8 @@
 import { type Credential, isRevocationStarted } from '@lintel/domain';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/hooks/useTranslate';
 
 function findVoidReason(t: TFunction, credential: Credential): string | null {
   if (isRevocationStarted(credential)) return t('credentials.revokedSince');
@@ -13,7 +14,7 @@ function findVoidReason(t: TFunction, credential: Credential): string | null {
  * retry activates the same credential with another passcode.
  */
 export function useVoidReasons(credentials: Credential[]): Record<string, string | null> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [reasons, setReasons] = useState<Record<string, string | null>>({});
   const voidCredential = credentials.find((credential) => !reasons[credential.id] && findVoidReason(t, credential));
   if (voidCredential) setReasons({ ...reasons, [voidCredential.id]: findVoidReason(t, voidCredential) });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,6 +8,7 @@ import { RecordList } from '@/components/RecordList';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRecord } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
 
@@ -19,7 +19,7 @@ import { ATTENTION_KINDS, compareAttentionItems, useAttentionItems } from './use
 const FILTERS = ['all', ...ATTENTION_KINDS] as const;
 
 export function AttentionScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const community = useRecord('communities', useAppSelector(selectCommunityFilter));
   const isNarrow = useIsNarrow();
   const itemsByKind = useAttentionItems();

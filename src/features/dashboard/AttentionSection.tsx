@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { takeSorted } from '@/services/takeSorted';
 
 import { ENDING_SOON_DAYS } from '../tenants/tenancyGroups';
@@ -16,7 +16,7 @@ import { ATTENTION_KINDS, compareAttentionItems, useAttentionItems } from './use
 const MAX_ROWS_PER_KIND = 2;
 
 export function AttentionSection() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const itemsByKind = useAttentionItems();
   const items = ATTENTION_KINDS.flatMap((kind) =>

@@ -1,6 +1,5 @@
 import { isTicketOpen, ROOM_STATUSES, type RoomStatus } from '@lintel/domain';
 import { type Href, router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFilteredTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
 import { brandColors, radius, spacing, type Tone } from '@/theme';
@@ -17,7 +17,7 @@ import { brandColors, radius, spacing, type Tone } from '@/theme';
 import { useRoomCounts } from '../communities/useRoomCounts';
 
 function RoomCountCard({ status, count }: { status: RoomStatus; count: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const label = t(`rooms.status.${status}`);
   return (
@@ -66,7 +66,7 @@ function WorkCountCard({ icon, tone, label, count, route }: WorkCountCardProps) 
 }
 
 export function CountCards() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const roomCounts = useRoomCounts(useAppSelector(selectCommunityFilter));
   const openRepairCount = useFilteredTable('repairTickets').filter(isTicketOpen).length;
   const failedCount = useFilteredTable('credentials').filter(({ state }) => state === 'failed').length;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Skyline } from '@/components/artwork/Skyline';
@@ -9,6 +8,7 @@ import { GradientHeader } from '@/components/layout/GradientHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter, selectIsLoading, selectProfile } from '@/redux/selectors';
 import { radius } from '@/theme';
@@ -17,7 +17,7 @@ import { formatOccupancy, useRoomCounts } from '../communities/useRoomCounts';
 import { NotificationBell } from '../notifications/NotificationBell';
 
 export function HomeHeader() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width } = useWindowDimensions();
   const { member } = useAppSelector(selectProfile);
   const isLoading = useAppSelector(selectIsLoading);

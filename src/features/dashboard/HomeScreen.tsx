@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SEARCH_BAR_HEIGHT, SearchButton } from '@/components/SearchBar';
 import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectIsLoading } from '@/redux/selectors';
 import { spacing } from '@/theme';
@@ -20,7 +20,7 @@ import { HomeLayout } from './HomeLayout';
 import { UnconfirmedDatesNotice } from './UnconfirmedDatesNotice';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isLoading = useAppSelector(selectIsLoading);
   const hasCommunities = useAppSelector((state) => selectCommunities(state).length > 0);
   useBackgroundIndexing();

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { useFastPolling } from '@/hooks/useFastPolling';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useUnconfirmedDates } from './useUnconfirmedDates';
 
 export function UnconfirmedDatesNotice() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const credentials = useUnconfirmedDates();
   const [firstCredential] = credentials;
   const location = useRoomLocation(firstCredential?.roomId);

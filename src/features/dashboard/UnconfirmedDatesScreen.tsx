@@ -1,5 +1,4 @@
 import { compareStrings, type Credential } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
@@ -7,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AccessRow } from '../credentials/list/AccessRow';
 import { useUnconfirmedDates } from './useUnconfirmedDates';
@@ -16,7 +16,7 @@ function compareRoomIds(first: Credential, second: Credential): number {
 }
 
 export function UnconfirmedDatesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const credentials = useUnconfirmedDates();
   return (
     <Screen>

@@ -1,13 +1,13 @@
 import type { LedgerReport } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const TABLES = ['communities', 'buildings', 'rooms', 'tenancies'] as const;
 
 export function AddedCounts({ counts }: { counts: LedgerReport['addedCounts'] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Row gap="sm" justify="space-around" isWrapping>
       {TABLES.map((table) => {

@@ -1,6 +1,5 @@
 import { DomainError, type ErrorCode, type LedgerReport } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useLedgerImport } from '@/hooks/queries/useLedger';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateError } from '@/i18n/translateError';
 import type { PickedDocument } from '@/services/device/DeviceServices';
 
@@ -27,7 +27,7 @@ interface ImportFlowProps {
 }
 
 export function ImportFlow({ document, onChooseFile, onClose }: ImportFlowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { preview, confirmation, uploadedFraction, importReport } = useLedgerImport(document);
   const guard = useLeaveGuard({
     isGuarded: confirmation.isPending,

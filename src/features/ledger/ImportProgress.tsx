@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -7,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { ResultHeading } from '@/components/ResultHeading';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useTheme } from '@/theme';
 
 const STAGES = { checking: ['uploading', 'checking'], importing: ['uploading', 'saving', 'syncing'] } as const;
@@ -18,7 +18,7 @@ interface ImportProgressProps {
 }
 
 export function ImportProgress({ activity, progress }: ImportProgressProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const stages = STAGES[activity];
   const activeIndex = Math.floor(progress);

@@ -1,15 +1,15 @@
 import type { LedgerReport } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { ResultHeading } from '@/components/ResultHeading';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AddedCounts } from './AddedCounts';
 
 export function ImportResult({ report }: { report: LedgerReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // A retry after a lost response adds nothing, because the first request added it all.
   const hasAdditions = report.additions.length > 0;
   const message = hasAdditions ? t('ledger.importedMessage') : t('ledger.alreadyImportedMessage');

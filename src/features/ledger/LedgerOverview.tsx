@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Column } from '@/components/Stack';
 import { useShareWorkbook } from '@/hooks/queries/useLedger';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile, selectToday } from '@/redux/selectors';
 
@@ -16,7 +15,7 @@ import { IconNote } from './IconNote';
 const IMPORT_FACTS = ['format', 'columns', 'preview'] as const;
 
 export function LedgerOverview({ onChooseFile }: { onChooseFile: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { organisation } = useAppSelector(selectProfile);
   const today = useAppSelector(selectToday);
   const templateShare = useShareWorkbook('template', t('ledger.templateFileName'));

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { PickedDocument } from '@/services/device/DeviceServices';
 
 import { ManagersOnly } from '../staff/ManagersOnly';
@@ -11,7 +11,7 @@ import { ImportFlow } from './ImportFlow';
 import { LedgerOverview } from './LedgerOverview';
 
 export function LedgerScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pickDocument, cryptography } = useDevice();
   const showError = useErrorToast();
   // The id restarts the flow when a corrected file has the same name as the one before it.

@@ -1,11 +1,11 @@
 import { LEDGER_LIMITS, type LedgerReport } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AdditionItem, ErrorItem, SkippedItem } from './PreviewRows';
 import { PreviewSummary } from './PreviewSummary';
@@ -30,7 +30,7 @@ function buildRowElements(report: LedgerReport, listName: ListName): ReactElemen
 }
 
 export function PreviewList({ report }: { report: LedgerReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const listNames = LIST_NAMES.filter((listName) => report[listName].length > 0);
   const [selectedListName, setSelectedListName] = useState(listNames[0] ?? 'additions');
   const items = buildRowElements(report, selectedListName).map((element, index) => ({

@@ -5,7 +5,6 @@ import {
   type LedgerErrorCause,
   type SkippedRow,
 } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
@@ -14,6 +13,7 @@ import { usePreferences } from '@/components/providers/PreferencesProvider';
 import { Column } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { ledgerReport } from '@/i18n/strings/ledgerReport';
 import { translateValidationCode } from '@/i18n/translateError';
 import { createStylesHook, spacing } from '@/theme';
@@ -25,7 +25,7 @@ function isLedgerErrorCause(cause: string): cause is LedgerErrorCause {
 }
 
 export function ErrorItem({ error, hasSeveralSheets }: { error: LedgerError; hasSeveralSheets: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { cause, columnLetter, value } = error;
   const column = LEDGER_HEADERS[error.column][usePreferences().language];
@@ -53,7 +53,7 @@ export function ErrorItem({ error, hasSeveralSheets }: { error: LedgerError; has
 }
 
 export function AdditionItem({ addition }: { addition: BuildingAddition }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const counts = [
     addition.roomCount > 0 && t('communities.roomCount', { count: addition.roomCount }),
     addition.tenancyCount > 0 && t('ledger.tenantCount', { count: addition.tenancyCount }),
@@ -69,7 +69,7 @@ export function AdditionItem({ addition }: { addition: BuildingAddition }) {
 }
 
 export function SkippedItem({ row, hasSeveralSheets }: { row: SkippedRow; hasSeveralSheets: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const reason = t(`ledger.skipReasons.${row.reason}`);
   return <ListRow title={row.label} details={[`${formatRowAddress(t, row, hasSeveralSheets)} · ${reason}`]} />;
 }

@@ -1,7 +1,7 @@
 import type { LedgerReport, LedgerWarning } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AddedCounts } from './AddedCounts';
 import { CardHeading } from './CardHeading';
@@ -11,7 +11,7 @@ import { IconNote } from './IconNote';
 const MAX_LISTED_NAME_COUNT = 20;
 
 function IgnoredNames({ kind, names }: { kind: 'ignoredSheets' | 'ignoredColumns'; names: string[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (names.length === 0) return null;
   const listedNames = names.length > MAX_LISTED_NAME_COUNT ? [...names.slice(0, MAX_LISTED_NAME_COUNT), '…'] : names;
   const text = t(`ledger.${kind}`, { names: listedNames.join(t('ledger.nameSeparator')) });
@@ -19,7 +19,7 @@ function IgnoredNames({ kind, names }: { kind: 'ignoredSheets' | 'ignoredColumns
 }
 
 function WarningNote({ warning, hasSeveralSheets }: { warning: LedgerWarning; hasSeveralSheets: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const addresses = warning.firstRows.map((row) => formatRowAddress(t, row, hasSeveralSheets));
   const listedAddresses = warning.rowCount > addresses.length ? [...addresses, '…'] : addresses;
   return (
@@ -33,7 +33,7 @@ function WarningNote({ warning, hasSeveralSheets }: { warning: LedgerWarning; ha
 }
 
 function PreviewOutcome({ report }: { report: LedgerReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (report.errorCount > 0) {
     const title = t('ledger.hasErrors', { count: report.errorCount });
     return <CardHeading icon="alert-circle" tone="danger" title={title} message={t('ledger.hasErrorsMessage')} />;

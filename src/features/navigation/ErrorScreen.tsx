@@ -1,13 +1,13 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { BrandedScreen } from '@/components/layout/BrandedScreen';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** Shown when a screen throws while it renders. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BrandedScreen>
       <EmptyState icon="warning" tone="danger" title={t('common.crashed')} message={t('common.crashedMessage')}>

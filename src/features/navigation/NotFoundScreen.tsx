@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { BrandedScreen } from '@/components/layout/BrandedScreen';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BrandedScreen>
       <EmptyState

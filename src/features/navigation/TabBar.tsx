@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, shadows, spacing } from '@/theme';
 
 export const TABS = [
@@ -16,7 +16,7 @@ export const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { useInbox } from './useInbox';
@@ -11,7 +11,7 @@ import { useInbox } from './useInbox';
 const MAX_SHOWN_COUNT = 99;
 
 export function NotificationBell() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const count = useInbox().unreadIds.length;
   return (

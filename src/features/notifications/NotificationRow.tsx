@@ -1,5 +1,4 @@
 import { type InboxNotification, summarizeTicket } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Tone } from '@/theme';
 
 const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone: Tone }> = {
@@ -20,7 +20,7 @@ const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone
 };
 
 export function NotificationRow({ notification, onPress }: { notification: InboxNotification; onPress: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAge } = useFormatters();
   const { kind, roomId, ticketId, memberId, createdAt, readAt } = notification;
   const location = useRoomLocation(roomId);

@@ -1,6 +1,5 @@
 import { compareStrings, type InboxNotification, NOTIFICATIONS_PER_EDIT } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +9,7 @@ import { RecordList } from '@/components/RecordList';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { NotificationRow } from './NotificationRow';
 import { useInbox } from './useInbox';
@@ -19,7 +19,7 @@ function compareNewestFirst(first: InboxNotification, second: InboxNotification)
 }
 
 export function NotificationsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { enqueueEdit } = useMemberSession();
   const showError = useErrorToast();
   const { notifications, unreadIds } = useInbox();

@@ -1,12 +1,12 @@
 import { summarizeTicket } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CATEGORY_APPEARANCES, needsUrgentWork } from './repairAppearance';
@@ -14,7 +14,7 @@ import { RepairStatusBadge } from './RepairStatusBadge';
 
 /** A ticket among rows of other kinds, as on Home. */
 export function RepairRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAge } = useFormatters();
   const location = useRoomLocation(ticket.roomId);
   return (

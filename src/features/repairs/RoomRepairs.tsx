@@ -1,7 +1,6 @@
 import { formatMoney, type Room, summarizeTicket } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { compareTickets } from './compareTickets';
@@ -38,7 +38,7 @@ function HistoryRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
 
 /** The room's repair history with its total cost, and the way to the tenant's repair link. */
 export function RoomRepairs({ room: { id: roomId, currentTenancyId: tenancyId } }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tickets = useRoomRecords('repairTickets', roomId);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownTickets = [...tickets].sort(compareTickets).slice(0, isExpanded ? tickets.length : COLLAPSED_ROW_COUNT);

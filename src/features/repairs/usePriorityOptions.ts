@@ -1,7 +1,8 @@
 import { REPAIR_PRIORITIES } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function usePriorityOptions() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return REPAIR_PRIORITIES.map((value) => ({ value, label: t(`repairs.priority.${value}`) }));
 }

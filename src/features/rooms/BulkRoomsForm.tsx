@@ -1,6 +1,5 @@
 import { type Building, DEFAULT_ROOM_NUMBER_PATTERN, type Room, type RoomRange } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { FieldPair } from '@/components/form/Field';
@@ -8,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { formatRoomDetails, RoomDetailsFields, roomDetailsSchema } from './RoomDetailsFields';
 import { RoomNumberPreview } from './RoomNumberPreview';
@@ -22,7 +22,7 @@ interface BulkRoomsFormProps {
 }
 
 export function BulkRoomsForm({ building, initialFields, onSubmit }: BulkRoomsFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const rangeSchema = createRoomRangeSchema(building);
   const initialRange = initialFields?.range;
   const form = useZodForm(roomDetailsSchema.extend({ range: rangeSchema }), {

@@ -1,18 +1,18 @@
 import { generateRoomNumbers } from '@lintel/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useDevice } from '@/hooks/useDevice';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { type BulkRoomFields, BulkRoomsForm } from './BulkRoomsForm';
 
 export function BulkRoomsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const submitEdit = useSubmitEdit();
   const { createId } = useDevice().cryptography;

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { RoomForm } from './RoomForm';
 
 export function EditRoomScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const room = useRetainedRecord('rooms', roomId);
   const building = useRetainedRecord('buildings', room?.buildingId);

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useDevice } from '@/hooks/useDevice';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { RoomForm } from './RoomForm';
 
 export function NewRoomScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { buildingId } = useLocalSearchParams<{ buildingId: string }>();
   const building = useRetainedRecord('buildings', buildingId);
   const { createId } = useDevice().cryptography;

@@ -8,12 +8,12 @@ import {
   type Room,
 } from '@lintel/domain';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AmountField } from '@/components/form/AmountField';
 import { FieldPair } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export const roomDetailsSchema = z.object({
   areaM2: allowBlankText(createNumberTextSchema(areaSchema)),
@@ -28,7 +28,7 @@ export function formatRoomDetails({ areaM2, rentMonthly }: Partial<Pick<Room, 'a
 }
 
 export function RoomDetailsFields() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control } = useFormContext<z.input<typeof roomDetailsSchema>>();
   const placeholder = t('common.optional');
   return (

@@ -1,11 +1,11 @@
 import { type Building, getRoomNumberKey, type Room, roomNumberSchema } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { FieldPair } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { createFloorTextSchema } from './floorTextSchema';
 import { formatRoomDetails, RoomDetailsFields, roomDetailsSchema } from './RoomDetailsFields';
@@ -23,7 +23,7 @@ interface RoomFormProps {
 }
 
 export function RoomForm({ title, building, roomId, initialFields, onSubmit }: RoomFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const usedKeys = useBuildingRooms(building.id)
     .filter((room) => room.id !== roomId)
     .map((room) => getRoomNumberKey(room.number));

@@ -1,11 +1,11 @@
 import { isNotDeleted, type Room, type RoomStatus } from '@lintel/domain';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoResults } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFilteredTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectChunks } from '@/redux/selectors';
 import { createTextMatcher } from '@/services/search';
@@ -31,7 +31,7 @@ interface RoomListProps {
 
 /** The rooms of the selected community. */
 export function RoomList({ status, query, onSelect, header, emptyAction }: RoomListProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const chunks = useAppSelector(selectChunks);
   const allRooms = useFilteredTable('rooms');
@@ -50,6 +50,7 @@ export function RoomList({ status, query, onSelect, header, emptyAction }: RoomL
     <RecordList
       items={rooms}
       compareItems={compareRooms}
+      query={query}
       renderItem={(room) => <RoomRow room={room} isNarrow={isNarrow} onPress={onSelect} />}
       header={header}
       emptyState={

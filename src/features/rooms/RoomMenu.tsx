@@ -1,17 +1,17 @@
 import type { Room } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/ActionMenu';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { DeleteDialog } from '../communities/DeleteDialog';
 import { useMaintenanceToggle } from './useMaintenanceToggle';
 
 export function RoomMenu({ room }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canManage = usePermission('manageProperties');
   const maintenanceToggle = useMaintenanceToggle(room);
   const [isDeleting, setIsDeleting] = useState(false);

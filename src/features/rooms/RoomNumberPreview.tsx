@@ -1,11 +1,11 @@
 import { generateRoomNumbers, getRoomNumberKey, type RoomRange } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, spacing } from '@/theme';
 
 import { useBuildingRooms } from './useBuildingRooms';
@@ -26,7 +26,7 @@ function NumberTag({ number, isSkipped }: { number: string; isSkipped: boolean }
 
 /** `range` is undefined while the form's input is incomplete or invalid. */
 export function RoomNumberPreview({ buildingId, range }: { buildingId: string; range: RoomRange | undefined }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const usedKeys = new Set(useBuildingRooms(buildingId).map((room) => getRoomNumberKey(room.number)));
   const tags = (range ? generateRoomNumbers(range) : []).map(({ number }) => ({

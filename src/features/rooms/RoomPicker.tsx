@@ -1,12 +1,12 @@
 import type { RoomStatus } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SearchBar } from '@/components/SearchBar';
 import { Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { RoomList } from './RoomList';
 
@@ -19,7 +19,7 @@ interface RoomPickerProps {
 
 /** A whole screen that a flow renders instead of its form, whose values the flow keeps. */
 export function RoomPicker({ title, status, onSelect, onClose }: RoomPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [query, setQuery] = useState('');
   const placeholder = status === 'vacant' ? t('rooms.searchNumber') : t('rooms.search');
   return (

@@ -1,10 +1,10 @@
 import { formatMoney } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { useRoomState } from './useRoomState';
@@ -17,7 +17,7 @@ interface RoomRowProps {
 }
 
 export function RoomRow({ room, isNarrow, onPress }: RoomRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const location = useRoomLocation(room.id);
   const { label, tone, tenant } = useRoomState(room);
   const rent = room.rentMonthly !== null && t('rooms.rentPerMonth', { rent: formatMoney(room.rentMonthly) });

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
@@ -7,6 +6,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { usePermission } from '@/hooks/usePermission';
 import { useRoomLocation } from '@/hooks/useRoomLocation';
 import { useCurrentTenancy } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { RevocationWarning } from '../credentials/RevocationWarning';
 import { RoomCredentials } from '../credentials/RoomCredentials';
@@ -19,7 +19,7 @@ import { VacancyActions } from './VacancyActions';
 import { VacancyCard } from './VacancyCard';
 
 export function RoomScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const location = useRoomLocation(roomId);
   const tenancy = useCurrentTenancy(location?.room);

@@ -1,10 +1,10 @@
 import { formatMoney } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { useRoomState } from './useRoomState';
@@ -21,7 +21,7 @@ function Figure({ value, label }: { value: string | false; label: string }) {
 }
 
 export function RoomSummary({ room }: { room: CachedRecord<'rooms'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { label, tone } = useRoomState(room);
   return (
     <Card>

@@ -1,7 +1,6 @@
 import { ROOM_STATUSES } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Chip, ChipScroller } from '@/components/Chip';
@@ -12,6 +11,7 @@ import { SearchBar } from '@/components/SearchBar';
 import { Row } from '@/components/Stack';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunityFilter } from '@/redux/selectors';
 
@@ -23,7 +23,7 @@ function openRoom(roomId: string): void {
 }
 
 export function RoomsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const params = useLocalSearchParams<{ status?: string }>();
   const [status, setStatus] = useState(ROOM_STATUSES.find((candidate) => candidate === params.status) ?? 'vacant');

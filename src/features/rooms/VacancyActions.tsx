@@ -1,13 +1,13 @@
 import type { Room } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useMaintenanceToggle } from './useMaintenanceToggle';
 
 export function VacancyActions({ room }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const maintenanceToggle = useMaintenanceToggle(room);
   if (room.status === 'maintenance') return <Button {...maintenanceToggle} isFlexible />;
   return (

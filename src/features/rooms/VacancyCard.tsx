@@ -1,12 +1,12 @@
 import type { Room } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function VacancyCard({ room }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <RowCard>
       {room.status === 'maintenance' ? (

@@ -1,12 +1,12 @@
 import type { Room } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function useMaintenanceToggle(room: Room): { label: string; onPress: () => void } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const payload = { roomId: room.id, isUnderMaintenance: room.status !== 'maintenance' };

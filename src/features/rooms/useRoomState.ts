@@ -1,7 +1,7 @@
 import { isTenancyOverdue } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTenancy, useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -17,7 +17,7 @@ const STATUS_TONES = {
 
 /** The room's status as the user sees it, and who lives there. */
 export function useRoomState(room: CachedRecord<'rooms'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useAppSelector(selectToday);
   const tenancy = useCurrentTenancy(room);
   const tenant = useTenant(tenancy);

@@ -1,7 +1,6 @@
 import { compareStrings } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -10,9 +9,9 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectChunks } from '@/redux/selectors';
-import { takeSorted } from '@/services/takeSorted';
 
 import { AccessRow } from '../credentials/list/AccessRow';
 import { RoomRow } from '../rooms/RoomRow';
@@ -20,21 +19,6 @@ import { useCompareRooms } from '../rooms/useCompareRooms';
 import { TenantRow } from '../tenants/TenantRow';
 import { getSearchIndex, type SearchEntry } from './searchIndex';
 import { compareRelevance, searchRecords } from './searchRecords';
-
-/** As many rows as fit above the keyboard. */
-const FIRST_ROW_COUNT = 6;
-const TYPING_PAUSE_MS = 300;
-
-/** Mounting rows costs more than searching, so the rows behind the keyboard wait for a pause in typing. */
-function useIsListExpanded(query: string, hasResults: boolean): boolean {
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (isExpanded && !hasResults) setIsExpanded(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsExpanded(hasResults), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [query, hasResults]);
-  return isExpanded;
-}
 
 function openRoom(roomId: string): void {
   router.push(`/room/${roomId}`);
@@ -52,12 +36,11 @@ function renderResult(entry: SearchEntry, isNarrow: boolean) {
 }
 
 function SearchResults({ query }: { query: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   const chunks = useAppSelector(selectChunks);
   const compareRooms = useCompareRooms();
   const results = useMemo(() => searchRecords(chunks, query), [chunks, query]);
-  const isExpanded = useIsListExpanded(query, results.length > 0);
   const compareResults = (first: SearchEntry, second: SearchEntry) =>
     compareRelevance(first, second) || compareRooms(first.room, second.room) || compareStrings(first.id, second.id);
   // Completes the index while the keyboard opens, so that the first keystroke does not wait for it.
@@ -65,7 +48,8 @@ function SearchResults({ query }: { query: string }) {
 
   return (
     <RecordList
-      items={isExpanded ? results : takeSorted(results, FIRST_ROW_COUNT, compareResults)}
+      items={results}
+      query={query}
       compareItems={compareResults}
       renderItem={(entry) => renderResult(entry, isNarrow)}
       header={
@@ -93,7 +77,7 @@ function SearchResults({ query }: { query: string }) {
 
 /** Searches every community that the member can see, whichever one the selector shows. */
 export function SearchScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [query, setQuery] = useState('');
   return (
     <Screen>

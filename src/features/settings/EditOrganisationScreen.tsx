@@ -1,5 +1,4 @@
 import { organisationUpdateSchema } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -8,6 +7,7 @@ import { useChangedFields } from '@/components/form/useChangedFields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useUpdateOrganisation } from '@/hooks/queries/useUpdateOrganisation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
@@ -17,7 +17,7 @@ import { ManagersOnly } from '../staff/ManagersOnly';
 import { TimeZoneField } from './TimeZoneField';
 
 function OrganisationForm() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const { organisation } = useAppSelector(selectProfile);
   const pickChangedFields = useChangedFields(organisation);
@@ -53,7 +53,7 @@ function OrganisationForm() {
 }
 
 export function EditOrganisationScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ManagersOnly title={t('settings.organisation')}>
       <OrganisationForm />

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useToast } from '@/components/providers/ToastProvider';
 import { Text } from '@/components/Text';
 import { useCreateOrganisation } from '@/hooks/queries/useCreateOrganisation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
@@ -13,7 +12,7 @@ import { NewOrganisationFields, newOrganisationSchema } from '../auth/NewOrganis
 import { ConnectionRequiredBanner } from '../staff/ConnectionRequiredBanner';
 
 export function NewOrganisationScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const { displayName } = useAppSelector(selectProfile).member;
   const createOrganisation = useCreateOrganisation();

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/queries/useAccount';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateError } from '@/i18n/translateError';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems } from '@/redux/selectors';
@@ -16,7 +16,7 @@ import { InvitationCard } from '../auth/InvitationCard';
 import { MembershipList } from '../auth/MembershipList';
 
 function OrganisationList() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: account, error, refetch } = useAccount();
   const queuedCount = useAppSelector(selectQueuedItems).length;
 
@@ -55,7 +55,7 @@ function OrganisationList() {
 }
 
 export function OrganisationsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <DetailScreen
       title={t('settings.organisations')}

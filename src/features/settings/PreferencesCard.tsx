@@ -1,18 +1,18 @@
 import { LANGUAGES } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { OptionSheet } from '@/components/OptionSheet';
 import { APPEARANCES, usePreferences } from '@/components/providers/PreferencesProvider';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useSyncSummary } from '../sync/useSyncSummary';
 
 export function PreferencesCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, appearance, updatePreferences } = usePreferences();
   const syncSummary = useSyncSummary();
   const showError = useErrorToast();

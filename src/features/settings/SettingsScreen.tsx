@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
@@ -8,6 +7,7 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/queries/useAccount';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
@@ -18,7 +18,7 @@ import { StaffSection } from '../staff/StaffSection';
 import { PreferencesCard } from './PreferencesCard';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { member, organisation } = useAppSelector(selectProfile);
   const canManage = usePermission('manageOrganisation');
   const { data: account } = useAccount();

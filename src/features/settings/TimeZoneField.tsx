@@ -2,7 +2,6 @@ import { getTimeOfDay, isTimeZone, type Organisation } from '@lintel/domain';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Field, useFieldStyles } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
@@ -11,6 +10,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
@@ -18,7 +18,7 @@ import { getTimeZoneName } from './getTimeZoneName';
 
 /** The `timeZone` field of the surrounding `FormScreen`. */
 export function TimeZoneField() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const fieldStyles = useFieldStyles();
   const { value, onChange } = useController<Pick<Organisation, 'timeZone'>>({ name: 'timeZone' }).field;
   const savedZone = useAppSelector(selectTimeZone);

@@ -1,11 +1,11 @@
 import type { Member } from '@lintel/domain';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 
@@ -16,7 +16,7 @@ type AccessValues = Pick<Member, 'role' | 'communityIds'>;
 const ROLE_OPTIONS = ['staff', 'manager'] as const;
 
 function ScopeField() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const communities = useAppSelector(selectCommunities);
   const { value: selectedIds, onChange } = useController<AccessValues, 'communityIds'>({ name: 'communityIds' }).field;
   if (communities.length === 0) return <Banner tone="info" icon="business" title={t('staff.nothingToAssign')} />;
@@ -57,7 +57,7 @@ function ScopeField() {
 
 /** The `role` and `communityIds` fields of the surrounding `FormScreen`. */
 export function AccessFields() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { value: selectedRole, onChange } = useController<AccessValues, 'role'>({ name: 'role' }).field;
   return (
     <>

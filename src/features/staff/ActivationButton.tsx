@@ -1,16 +1,16 @@
 import type { Member } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useUpdateMember } from '@/hooks/queries/useMembers';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** Deactivates an active member after a confirmation, and reactivates a deactivated one. */
 export function ActivationButton({ member, openRepairCount }: { member: Member; openRepairCount: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const showError = useErrorToast();
   const updateMember = useUpdateMember(member.id);

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/Banner';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
 /** Says while offline that the screen's actions do not wait in the outbox. */
 export function ConnectionRequiredBanner({ message }: { message?: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isOffline = useAppSelector((state) => state.syncStatus.connection === 'offline');
   if (!isOffline) return null;
   return (

@@ -1,6 +1,5 @@
 import { memberFieldsSchema } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useUpdateMember } from '@/hooks/queries/useMembers';
+import { useTranslate } from '@/hooks/useTranslate';
 import { areListsEqual } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
 
@@ -19,7 +19,7 @@ import { ConnectionRequiredBanner } from './ConnectionRequiredBanner';
 import { type RouteMember, useRouteMember } from './useRouteMember';
 
 function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const updateMember = useUpdateMember(member.id);
   const pickChangedFields = useChangedFields(member);
@@ -67,7 +67,7 @@ function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember)
 }
 
 export function EditMemberScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const routeMember = useRouteMember();
   return routeMember ? <MemberForm {...routeMember} /> : <MissingRecordScreen title={t('staff.editMember')} />;
 }

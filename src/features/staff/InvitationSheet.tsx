@@ -1,6 +1,5 @@
 import { formatAddress, type SentInvitation, toContact } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -11,12 +10,13 @@ import { Sheet } from '@/components/Sheet';
 import { useSendInvitation, useWithdrawInvitation } from '@/hooks/queries/useInvitations';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useScope } from './useScope';
 
 export function InvitationSheet({ invitation, onClose }: { invitation: SentInvitation; onClose: () => void }) {
   const { id, address, displayName, role, communityIds, expiresAt, isExpired } = invitation;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatters();
   const { summary } = useScope(invitation);
   const [isWithdrawing, setIsWithdrawing] = useState(false);

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/Banner';
 import { useSentInvitations } from '@/hooks/queries/useInvitations';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** Members come from the cache, so a staff list can be on screen without its invitations. */
 export function InvitationsErrorBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { error, refetch } = useSentInvitations();
   if (!error) return null;
   return (

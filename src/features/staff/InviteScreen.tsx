@@ -1,6 +1,5 @@
 import { emailSchema, INVITATION_LIFETIME_DAYS, memberFieldsSchema, phoneSchema, toContact } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import { PhoneField } from '@/components/form/PhoneField';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useSendInvitation } from '@/hooks/queries/useInvitations';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectProfile } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
@@ -28,7 +28,7 @@ const formSchema = z.discriminatedUnion('method', [
 ]);
 
 function InviteForm() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { organisation } = useAppSelector(selectProfile);
   const communityIds = useAppSelector(selectCommunities).map(({ id }) => id);
   const sendInvitation = useSendInvitation();
@@ -82,7 +82,7 @@ function InviteForm() {
 }
 
 export function InviteScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ManagersOnly title={t('staff.inviteTitle')}>
       <InviteForm />

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 /** Replaces a manager's screen for staff, who can reach it by a link or by being demoted while it is open. */
 export function ManagersOnly({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canManage = usePermission('manageOrganisation');
   if (canManage) return children;
   return (

@@ -1,7 +1,7 @@
 import type { Member } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { StatusBadge } from '@/components/StatusBadge';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Tone } from '@/theme';
 
 export function getMemberTone({ role, active }: Member): Tone {
@@ -10,7 +10,7 @@ export function getMemberTone({ role, active }: Member): Tone {
 }
 
 export function MemberBadge({ member }: { member: Member }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = member.active ? t(`staff.roles.${member.role}`) : t('staff.deactivated');
   return <StatusBadge label={label} tone={getMemberTone(member)} />;
 }

@@ -1,7 +1,6 @@
 import { isTicketOpen } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Section } from '@/components/Section';
 import { useTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 import { takeSorted } from '@/services/takeSorted';
@@ -26,7 +26,7 @@ import { type RouteMember, useRouteMember } from './useRouteMember';
 const MAX_TICKET_ROW_COUNT = 10;
 
 function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMember) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { organisation } = useAppSelector(selectProfile);
   const memberId = member.id;
   const tickets = useTable('repairTickets');
@@ -79,7 +79,7 @@ function MemberDetails({ member, isViewer, canManage, isLastManager }: RouteMemb
 }
 
 export function MemberScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const routeMember = useRouteMember();
   return routeMember ? <MemberDetails {...routeMember} /> : <MissingRecordScreen title={t('staff.member')} />;
 }

@@ -1,16 +1,16 @@
 import type { Member } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useScope } from './useScope';
 
 export function ScopeSection({ member }: { member: Member }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { communities, summary } = useScope(member);
   const isListed = member.role === 'staff' && communities.length > 0;
   return (

@@ -1,10 +1,10 @@
 import type { SentInvitation } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { getMemberTone, MemberBadge } from './MemberBadge';
 import { useScope } from './useScope';
@@ -16,7 +16,7 @@ interface StaffRowProps {
 }
 
 export function StaffRow({ entry, onInvitationPress }: StaffRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { summary } = useScope(entry);
   if ('expiresAt' in entry) {
     return (

@@ -1,7 +1,6 @@
 import type { SentInvitation } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState, NoResults } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createTextMatcher } from '@/services/search';
 
 import { InvitationsErrorBanner } from './InvitationsErrorBanner';
@@ -19,7 +19,7 @@ import { StaffRow } from './StaffRow';
 import { useStaffEntries } from './useStaffEntries';
 
 function StaffList() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const entries = useStaffEntries();
   const [query, setQuery] = useState('');
   const [invitation, setInvitation] = useState<SentInvitation | null>(null);
@@ -32,6 +32,7 @@ function StaffList() {
       />
       <RecordList
         items={entries.filter(({ displayName }) => matchesQuery(displayName))}
+        query={query}
         renderItem={(entry) => <StaffRow entry={entry} onInvitationPress={setInvitation} />}
         header={<InvitationsErrorBanner />}
         emptyState={
@@ -51,7 +52,7 @@ function StaffList() {
 }
 
 export function StaffScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ManagersOnly title={t('staff.title')}>
       <StaffList />

@@ -1,7 +1,6 @@
 import type { SentInvitation } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
@@ -9,6 +8,7 @@ import { InfoRow } from '@/components/InfoRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectIsLoading } from '@/redux/selectors';
 
@@ -24,7 +24,7 @@ function openInviteScreen(): void {
 }
 
 export function StaffSection() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const entries = useStaffEntries();
   const isLoading = useAppSelector(selectIsLoading);
   const [invitation, setInvitation] = useState<SentInvitation | null>(null);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/EmptyState';
 import { BrandedScreen } from '@/components/layout/BrandedScreen';
 import { Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
 import { SignOutButton } from '../auth/SignOutButton';
@@ -11,7 +10,7 @@ import { SyncButton } from './SyncButton';
 
 /** Shown until the first page of the first pull has arrived. */
 export function FirstSyncScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isConnecting = useAppSelector((state) => state.syncStatus.connection === 'unknown');
   return (
     <BrandedScreen>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,6 +11,7 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateRejection } from '@/i18n/translateError';
 import { hasPasscode, isRevocation, type OutboxItem } from '@/services/sync/outboxItem';
 
@@ -23,7 +23,7 @@ interface OutboxItemCardProps {
 }
 
 function ResolutionButtons({ item, onDiscard }: OutboxItemCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const resending = useAction(() => submitEdit(item, item.id).catch(showError));
@@ -42,7 +42,7 @@ function ResolutionButtons({ item, onDiscard }: OutboxItemCardProps) {
 }
 
 export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAge } = useFormatters();
   const location = useRoomLocation(item.subject.roomId);
   const { rejection } = item;

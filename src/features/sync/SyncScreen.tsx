@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems, selectRejectedItems } from '@/redux/selectors';
 
@@ -16,7 +16,7 @@ import { SyncButton } from './SyncButton';
 import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { discardRejectedItem } = useMemberSession();
   const rejectedItems = useAppSelector(selectRejectedItems);
   const queuedItems = useAppSelector(selectQueuedItems);

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncStatusCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAge } = useFormatters();
   const { label, icon, tone } = useSyncSummary();
   const { lastSyncedAt, hasCacheWriteFailed } = useAppSelector((state) => state.syncStatus);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IconName } from '@/components/Icon';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectQueuedItems, selectRejectedItems } from '@/redux/selectors';
 import type { Tone } from '@/theme';
 
 /** The state of sync in a few words. */
 export function useSyncSummary(): { label: string; icon: IconName; tone: Tone } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const connection = useAppSelector((state) => state.syncStatus.connection);
   const queuedCount = useAppSelector(selectQueuedItems).length;
   const rejectedCount = useAppSelector(selectRejectedItems).length;

@@ -1,14 +1,14 @@
 import { DOCUMENT_TYPES, type DocumentType, hasWrongCheckCharacter, normalizeIdNumber } from '@lintel/domain';
 import { type FieldValues, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { maskResidentId } from '@/components/form/masks';
 import { TextField } from '@/components/form/TextField';
 import type { FieldBinding } from '@/components/form/useField';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function DocumentTypeField<Values extends FieldValues, Output>(binding: FieldBinding<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChoiceField
       {...binding}
@@ -27,7 +27,7 @@ export function IdNumberField<Values extends FieldValues, Output>({
   documentType,
   ...fieldProps
 }: IdNumberFieldProps<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const idNumber: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
   const isResidentId = documentType === 'resident_id';
   return (

@@ -8,7 +8,6 @@ import {
   type Tenancy,
 } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -21,6 +20,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone, selectToday } from '@/redux/selectors';
 
@@ -29,7 +29,7 @@ import { useTenancyLabel } from './useTenancyLabel';
 
 /** Names the credentials that cannot take the dates of `correctedTenancy`, before saving revokes them. */
 function RevocationNotice({ correctedTenancy }: { correctedTenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);
   const roomCredentials = useRoomRecords('credentials', correctedTenancy.roomId);
@@ -47,7 +47,7 @@ interface LeaseCorrectionFormProps {
 }
 
 export function LeaseCorrectionForm({ tenancy, initialFields, onSubmit }: LeaseCorrectionFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
   const subtitle = useTenancyLabel(tenancy);

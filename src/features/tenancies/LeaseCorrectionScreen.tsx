@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { LeaseCorrectionForm } from './LeaseCorrectionForm';
 
 export function LeaseCorrectionScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRetainedRecord('tenancies', tenancyId);
   const pickChangedFields = useChangedFields(tenancy);

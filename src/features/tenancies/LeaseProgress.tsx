@@ -1,11 +1,11 @@
 import { type CalendarDate, countDaysBetween, isTenancyOverdue, type LeaseDates, type Tenancy } from '@lintel/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 import { useTheme } from '@/theme';
@@ -17,7 +17,7 @@ function describeTimeLeft(t: TFunction, { startDate, endDate }: LeaseDates, toda
 }
 
 export function LeaseProgress({ tenancy }: { tenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatDateRange } = useFormatters();
   const today = useAppSelector(selectToday);

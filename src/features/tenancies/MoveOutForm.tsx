@@ -9,7 +9,6 @@ import {
   type Tenancy,
 } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
@@ -23,6 +22,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Section } from '@/components/Section';
 import { Row } from '@/components/Stack';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
@@ -45,7 +45,7 @@ interface MoveOutFormProps {
 }
 
 export function MoveOutForm({ tenancy, initialFields, onSubmit }: MoveOutFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useAppSelector(selectToday);
   const subtitle = useTenancyLabel(tenancy);
   const credentials = useRoomRecords('credentials', tenancy.roomId).filter(

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { MoveOutForm } from './MoveOutForm';
 
 export function MoveOutScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRetainedRecord('tenancies', tenancyId);
   const rejectedItem = useRejectedItem('moveOutTenant');

@@ -1,6 +1,5 @@
 import type { Credential } from '@lintel/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -13,6 +12,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
 import { useRecord, useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 import type { CachedRecord } from '@/services/sync/chunks';
 
@@ -36,7 +36,7 @@ function getOutcome(tenancy: CachedRecord<'tenancies'>, credentials: Credential[
 }
 
 function Receipt({ tenancy }: { tenancy: CachedRecord<'tenancies'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { shareText } = useDevice();
   const { tenantName, roomAddress, detailRows, message } = useReceiptText(tenancy);
   // A move-out also revokes the room's visitor passcodes, which belong to no tenancy.
@@ -84,7 +84,7 @@ function Receipt({ tenancy }: { tenancy: CachedRecord<'tenancies'> }) {
 }
 
 export function ReceiptScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRecord('tenancies', tenancyId);
   return tenancy ? <Receipt tenancy={tenancy} /> : <MissingRecordScreen title={t('moveOut.receipt')} />;

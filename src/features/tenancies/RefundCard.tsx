@@ -1,8 +1,8 @@
 import { formatMoney, getDepositRefund, type MinorUnits } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
+import { useTranslate } from '@/hooks/useTranslate';
 
 interface RefundCardProps {
   deposit: MinorUnits;
@@ -15,7 +15,7 @@ function formatDeduction(amount: MinorUnits): string {
 }
 
 export function RefundCard({ deposit, depositDeduction }: RefundCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isKnown = depositDeduction !== undefined;
   return (
     <RowCard>

@@ -13,7 +13,6 @@ import {
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -25,6 +24,7 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
@@ -53,7 +53,7 @@ function TermHeading({ title, detail }: { title: string; detail: string }) {
 }
 
 function AccessNotice({ tenancy }: { tenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const credentials = useRoomRecords('credentials', tenancy.roomId).filter(
     (credential) => credential.tenancyId === tenancy.id && !isRevocationStarted(credential),
   );
@@ -76,7 +76,7 @@ interface RenewalFormProps {
 }
 
 export function RenewalForm({ tenancy: initialTenancy, initialFields, onSubmit }: RenewalFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   // Saving changes `endDate`, which would mark the input as invalid while the screen closes.
   const [tenancy] = useState(initialTenancy);

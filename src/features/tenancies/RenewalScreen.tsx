@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { RenewalForm } from './RenewalForm';
 
 export function RenewalScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRetainedRecord('tenancies', tenancyId);

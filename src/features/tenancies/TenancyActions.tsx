@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** The bottom bar buttons for an active tenancy. */
 export function TenancyActions({ tenancyId }: { tenancyId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const params = { tenancyId };
   return (
     <>

@@ -1,6 +1,5 @@
 import { formatMoney, type Tenancy } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -12,12 +11,13 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { radius, spacing } from '@/theme';
 
 import { LeaseProgress } from './LeaseProgress';
 
 export function TenancyCard({ tenancy }: { tenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tenant = useTenant(tenancy);
   const separator = useIsNarrow() ? '\n' : ' · ';
   if (!tenant) return null;

@@ -1,8 +1,8 @@
 import { type CalendarDate, getPresetEndDate, type LeaseDates, TERM_PRESET_MONTHS } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** The preset whose term is exactly these dates. */
 export function findPresetMonths({ startDate, endDate }: LeaseDates) {
@@ -10,7 +10,7 @@ export function findPresetMonths({ startDate, endDate }: LeaseDates) {
 }
 
 export function TermPresets({ onSelect, ...dates }: LeaseDates & { onSelect: (endDate: CalendarDate) => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const selectedMonths = findPresetMonths(dates);
   return (
     <Row role="radiogroup" aria-label={t('checkIn.leaseTerm')} gap="xs" justify="space-between" isWrapping>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,10 +7,11 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { usePermission } from '@/hooks/usePermission';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** Lets a manager end the red alert for an imported tenant who has moved out. */
 export function UnmanagedAccessCard({ tenancyId }: { tenancyId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canRecord = usePermission('manageCredentials');
   const submitEdit = useSubmitEdit();
   const [isConfirming, setIsConfirming] = useState(false);

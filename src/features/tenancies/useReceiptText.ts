@@ -1,13 +1,13 @@
 import { formatMoney, getDepositRefund, type Tenancy } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** The receipt's facts as rows for the screen, and the whole receipt as a message. */
 export function useReceiptText(tenancy: Tenancy) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatDateRange } = useFormatters();
   const tenantName = useTenant(tenancy)?.name;
   const location = useRoomLocation(tenancy.roomId);

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -8,10 +6,11 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRevealIdNumber } from '@/hooks/queries/useRevealIdNumber';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 export function IdNumberCard({ tenant }: { tenant: CachedRecord<'tenants'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { documentType, idNumberLastFour, isQueued } = tenant;
   const canReveal = usePermission('manageOrganisation') && idNumberLastFour !== null;
   const { data: idNumber, error, isPending, mutate, reset } = useRevealIdNumber(tenant.id);

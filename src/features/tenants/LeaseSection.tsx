@@ -1,6 +1,5 @@
 import { formatMoney, getLatestTerm, type Tenancy } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
@@ -10,9 +9,10 @@ import { Section } from '@/components/Section';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePermission } from '@/hooks/usePermission';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function LeaseSection({ tenancy }: { tenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange } = useFormatters();
   const location = useRoomLocation(tenancy.roomId);
   const canCorrect = usePermission('manageTenancies') && tenancy.status === 'active';

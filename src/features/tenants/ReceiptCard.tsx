@@ -1,17 +1,17 @@
 import { formatMoney, getDepositRefund, type Tenancy } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useLeaseEndText } from './useLeaseEndText';
 
 /** Leads from a former tenant to the move-out receipt. */
 export function ReceiptCard({ tenancy }: { tenancy: Tenancy }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const moveOutText = useLeaseEndText(tenancy);
   const openReceipt = () => router.push(`/receipt/${tenancy.id}`);
   return (

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatusBadge } from '@/components/StatusBadge';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Tone } from '@/theme';
 
 import type { TenancyGroup } from './tenancyGroups';
@@ -13,6 +12,6 @@ export const TENANCY_TONES: Record<TenancyGroup, Tone> = {
 };
 
 export function TenancyBadge({ group }: { group: TenancyGroup }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <StatusBadge label={t(`tenants.groups.${group}`)} tone={TENANCY_TONES[group]} />;
 }

@@ -10,7 +10,6 @@ import {
   type Tenant,
 } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/Card';
@@ -18,6 +17,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/PhoneField';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { DocumentTypeField, IdNumberField } from '../tenancies/DocumentFields';
 
@@ -51,7 +51,7 @@ interface TenantFormProps {
 }
 
 export function TenantForm({ tenant, rejectedPayload, onSubmit }: TenantFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const initialFields = { ...tenant, ...rejectedPayload };
   const form = useZodForm(createFormSchema(tenant), {
     name: initialFields.name,

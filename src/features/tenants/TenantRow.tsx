@@ -1,6 +1,5 @@
 import { formatPhone, isTenantIncomplete } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -11,6 +10,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -27,7 +27,7 @@ interface TenantRowProps {
 
 /** Unlike in a `ListRow`, the badge shares the name's line, which leaves the address the full width. */
 export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tenant = useTenant(tenancy);
   const location = useRoomLocation(tenancy.roomId);
   const leaseEndText = useLeaseEndText(tenancy);

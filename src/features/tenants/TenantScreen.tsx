@@ -1,6 +1,5 @@
 import { isTenantIncomplete, type Tenant } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -14,6 +13,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useRecord, useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { CredentialCard } from '../credentials/CredentialCard';
 import { TenancyActions } from '../tenancies/TenancyActions';
@@ -28,7 +28,7 @@ function getMissingDetails({ phone, idNumberLastFour }: Tenant) {
 }
 
 export function TenantScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRecord('tenancies', tenancyId);
   const tenant = useTenant(tenancy);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { CommunitySelector } from '@/components/CommunitySelector';
@@ -11,6 +10,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 
@@ -27,7 +27,7 @@ const EMPTY_APPEARANCES = {
 } as const;
 
 function NoTenants({ group, hasQuery }: { group: TenancyGroup; hasQuery: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (hasQuery) return <NoResults />;
   return (
     <EmptyState
@@ -39,7 +39,7 @@ function NoTenants({ group, hasQuery }: { group: TenancyGroup; hasQuery: boolean
 }
 
 export function TenantsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasCommunities = useAppSelector((state) => selectCommunities(state).length > 0);
   const [group, setGroup] = useState<TenancyGroup>('current');
   const [query, setQuery] = useState('');
@@ -54,6 +54,7 @@ export function TenantsScreen() {
       <RecordList
         items={groups[group]}
         compareItems={group === 'ending' || group === 'overdue' ? compareEndDates : compareRecency}
+        query={query}
         renderItem={(tenancy) => <TenantRow tenancy={tenancy} isPhoneShown={hasQuery} />}
         header={
           <>

@@ -1,7 +1,7 @@
 import { countDaysBetween, type Tenancy } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
@@ -9,7 +9,7 @@ import { ENDING_SOON_DAYS } from './tenancyGroups';
 
 /** Says when the tenancy ends or ended: in days where that calls for action, and otherwise as a date. */
 export function useLeaseEndText({ endDate, movedOutAt }: Tenancy): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const remainingDays = countDaysBetween(useAppSelector(selectToday), endDate);
   if (movedOutAt) return t('tenants.movedOutOn', { date: formatDate(movedOutAt) });

@@ -1,11 +1,11 @@
 import type { SessionResponse } from '@lintel/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { fetchAccount, switchMembership } from '@/api/services/auth';
 import { acceptInvitation, declineInvitation } from '@/api/services/staff';
 import { useAuth } from '@/components/providers/AuthProvider';
 import { useToast } from '@/components/providers/ToastProvider';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const ACCOUNT_KEY = ['account'];
 /** An invitee may be looking at the screen while the manager sends the invitation. */
@@ -18,7 +18,7 @@ export function useAccount() {
 }
 
 function useOpenOrganisation() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { startSession } = useAuth();
   const showToast = useToast();
   return async function openOrganisation(response: SessionResponse): Promise<void> {

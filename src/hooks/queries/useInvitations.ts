@@ -1,9 +1,9 @@
 import type { InvitationRequest } from '@lintel/domain';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { fetchSentInvitations, sendInvitation, withdrawInvitation } from '@/api/services/staff';
 import { useToast } from '@/components/providers/ToastProvider';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useMemberSession } from '../useMemberSession';
 import { useTable } from '../useRecords';
@@ -24,7 +24,7 @@ export function useSentInvitations() {
 }
 
 export function useSendInvitation() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { apiClient } = useMemberSession();
   const queryClient = useQueryClient();
   const showToast = useToast();
@@ -38,7 +38,7 @@ export function useSendInvitation() {
 }
 
 export function useWithdrawInvitation(invitationId: string) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { apiClient } = useMemberSession();
   const queryClient = useQueryClient();
   const showToast = useToast();

@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useTheme } from '@/theme';
 
 interface SystemPickerProps {
@@ -20,7 +20,7 @@ interface SystemPickerProps {
  * component opens it again whenever a callback changes, which resets the user's selection.
  */
 function AndroidPicker({ mode, initialValue, onSelect, onDismiss }: SystemPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const selectValue = useEffectEvent(onSelect);
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -44,7 +44,7 @@ function AndroidPicker({ mode, initialValue, onSelect, onDismiss }: SystemPicker
 
 /** On iOS the picker is a view, which reports every change. */
 function IosPicker({ mode, title, initialValue, onSelect, onDismiss }: SystemPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, isDark } = useTheme();
   const [selectedValue, setSelectedValue] = useState(initialValue);
   return (

@@ -1,5 +1,4 @@
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,11 +9,12 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { SaveDraftContext } from './SaveDraftContext';
 
 export function CameraDeniedSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openSettings } = useDevice();
   const saveDraft = useContext(SaveDraftContext);
   const openingSettings = useAction(async () => {

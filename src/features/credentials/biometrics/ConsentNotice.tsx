@@ -1,10 +1,10 @@
 import type { CredentialType } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
@@ -25,7 +25,7 @@ function Clause({ icon, title, text }: { icon: IconName; title: string; text: st
 }
 
 export function ConsentNotice({ type }: { type: BiometricType }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const organisation = useAppSelector((state) => selectProfile(state).organisation.name);
   return (
     <Card>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import { radius, sizes, spacing } from '@/theme';
 
 import { type BiometricType, ConsentNotice } from './ConsentNotice';
@@ -19,7 +19,7 @@ interface ConsentSheetProps {
 }
 
 export function ConsentSheet({ type, holderName: name, onConsent, onClose }: ConsentSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isChecked, setIsChecked] = useState(false);
   const agreement = t(`access.consent.agreement.${type}`, { name });
   return (

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, sizes, spacing } from '@/theme';
 
 import type { BiometricType } from './ConsentNotice';
 
 export function ConsentStatus({ type, onRetake }: { type: BiometricType; onRetake?: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <Row gap="sm" aria-live="polite" style={styles.status}>

@@ -1,6 +1,5 @@
 import { type CameraType, CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
@@ -9,6 +8,7 @@ import { Column } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
+import { useTranslate } from '@/hooks/useTranslate';
 import { prepareFacePhoto } from '@/services/photos/prepareFacePhoto';
 import { brandColors, radius, spacing } from '@/theme';
 
@@ -22,7 +22,7 @@ interface FaceCameraProps {
 }
 
 export function FaceCamera({ facing, onFacingChange, onCapture }: FaceCameraProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const device = useDevice();
   const cameraRef = useRef<CameraView>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');

@@ -1,12 +1,12 @@
 import type { CameraType } from 'expo-camera';
 import { NavigationBar } from 'expo-navigation-bar';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useTranslate } from '@/hooks/useTranslate';
 import { darkTheme, ThemeContext } from '@/theme/themes';
 
 import { FaceCamera } from './FaceCamera';
@@ -21,7 +21,7 @@ export interface FaceCaptureProps {
 
 /** The camera and its review, dark in either theme, over a form that keeps its input. */
 export function FaceCaptureModal({ holderName, onCapture, onClose }: FaceCaptureProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { photoFiles } = useMemberSession();
   const [facing, setFacing] = useState<CameraType>('back');
   const [jpegBytes, setJpegBytes] = useState<Uint8Array | null>(null);

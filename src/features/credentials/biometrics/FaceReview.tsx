@@ -1,11 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { useAction } from '@/hooks/useAction';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { PhotoFrame } from './PhotoFrame';
 
@@ -18,7 +18,7 @@ interface FaceReviewProps {
 
 /** Shows the photo from memory and uncached, so that one which is not accepted leaves no file. */
 export function FaceReview({ holderName, jpegBytes, onRetake, onAccept }: FaceReviewProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const accepting = useAction(onAccept);
   return (
     <>

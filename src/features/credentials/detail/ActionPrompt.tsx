@@ -1,9 +1,9 @@
 import { type Credential, generatePasscode } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useDevice } from '@/hooks/useDevice';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { FaceCaptureFlow } from '../biometrics/FaceCaptureFlow';
 import { CREDENTIAL_ACTIONS } from '../credentialActions';
@@ -22,7 +22,7 @@ interface ActionPromptProps {
 
 /** Asks for the confirmation or the photo that `action` needs, and then queues its edit. */
 export function ActionPrompt({ action, credential, onNewPasscode, onClose }: ActionPromptProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId, getRandomBytes } = useDevice().cryptography;
   const { period } = useCredentialDescription(credential);
   const submitEdit = useSubmitEdit();

@@ -1,12 +1,12 @@
 import { CONSENT_VERSION, type Credential } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { type BiometricType, ConsentNotice } from '../biometrics/ConsentNotice';
 import { useMemberName } from './useMemberName';
@@ -18,7 +18,7 @@ export function ConsentSection({
   type: BiometricType;
   consent: NonNullable<Credential['consent']>;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatters();
   const memberName = useMemberName(consent.memberId);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);

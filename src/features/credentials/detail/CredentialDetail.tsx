@@ -1,11 +1,11 @@
 import type { RoomLocation } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { formatRoomAddress } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import type { RevealedPasscodes } from '../PasscodeReveal';
@@ -26,7 +26,7 @@ interface CredentialDetailProps {
 }
 
 export function CredentialDetail({ credential, location, requestedAction, onNewPasscode }: CredentialDetailProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { typeName, problem, mainAction, removalAction } = useCredentialDescription(credential);
   const [promptedAction, setPromptedAction] = useState(
     PROMPTED_ACTIONS.find((action) => action === requestedAction && action === mainAction),

@@ -1,6 +1,5 @@
 import { type Credential, isNotDeleted, type RoomLocation } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
@@ -8,12 +7,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useCredentialDescription } from '../useCredentialDescription';
 import { useMemberName } from './useMemberName';
 
 export function CredentialFacts({ credential, location }: { credential: Credential; location: RoomLocation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatters();
   const { start, end } = useCredentialDescription(credential);
   const { roomId, tenancyId, createdAt, revokedAt, removedByMemberId } = credential;

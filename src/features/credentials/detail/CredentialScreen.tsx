@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRecord } from '@/hooks/useRecords';
 import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { PasscodeReveal, type RevealedPasscodes } from '../PasscodeReveal';
 import { CredentialDetail } from './CredentialDetail';
 
 export function CredentialScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { credentialId, action } = useLocalSearchParams<{ credentialId: string; action?: string }>();
   const credential = useRecord('credentials', credentialId);
   const location = useRoomLocation(credential?.roomId);

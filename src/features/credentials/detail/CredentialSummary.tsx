@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -14,7 +13,7 @@ import { useCredentialDescription } from '../useCredentialDescription';
 
 /** The holder, and whether the door opens for them. A problem has a banner of its own below. */
 export function CredentialSummary({ credential }: { credential: CachedRecord<'credentials'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const now = useAppSelector(selectNow);
   const { start, problem, explanation } = useCredentialDescription(credential);
   const status = getCredentialStatus(credential, now);

@@ -1,11 +1,11 @@
 import { type Credential, isExpired, type RoomLocation } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
 
@@ -13,7 +13,7 @@ import { type CredentialProblem, getProblemTone } from '../credentialActions';
 import { translateProblem } from '../useCredentialDescription';
 
 function DoorAddressCard({ location: { community, building } }: { location: RoomLocation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canEdit = usePermission('manageProperties');
   const editCommunity = () => router.push({ pathname: '/community/edit', params: { communityId: community.id } });
   const editBuilding = () => router.push({ pathname: '/building/edit', params: { buildingId: building.id } });
@@ -41,7 +41,7 @@ interface ProblemAdviceProps {
 
 /** The cause of a problem, and what to do about it. */
 export function ProblemAdvice({ problem, credential, location }: ProblemAdviceProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const now = useAppSelector(selectNow);
   const isExpiredFailure = credential.state === 'failed' && isExpired(credential, now);
   return (

@@ -1,5 +1,4 @@
 import { ENROLMENT_WINDOW_SECONDS, type Timestamp } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -8,6 +7,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSecondsUntil } from '@/hooks/useSecondsUntil';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { spacing, useTheme } from '@/theme';
 
@@ -44,7 +44,7 @@ function formatDuration(seconds: number): string {
 }
 
 function RunningCountdown({ deadline }: { deadline: Timestamp }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // A phone whose clock is behind the server's would otherwise show more than the whole window.
   const remainingSeconds = Math.min(useSecondsUntil(Date.parse(deadline)), ENROLMENT_WINDOW_SECONDS);
   return (
@@ -62,7 +62,7 @@ function RunningCountdown({ deadline }: { deadline: Timestamp }) {
 
 /** Counts down to the server's deadline, which exists only once the door has opened the enrolment. */
 export function EnrolmentCountdown({ credential }: { credential: CachedRecord<'credentials'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (credential.enrolmentDeadline) return <RunningCountdown deadline={credential.enrolmentDeadline} />;
   return (
     <Column align="center" gap="xs">

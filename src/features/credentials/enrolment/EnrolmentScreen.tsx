@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { DetailScreen } from '@/components/layout/DetailScreen';
@@ -9,13 +8,14 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { Text } from '@/components/Text';
 import { useRecord } from '@/hooks/useRecords';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { EnrolmentStatus } from './EnrolmentStatus';
 
 /** Follows the enrolments of the comma-separated `credentialIds`, one holder at a time. */
 export function EnrolmentScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const credentialIds = useLocalSearchParams<{ credentialIds?: string }>().credentialIds?.split(',') ?? [];
   const [index, setIndex] = useState(0);
   const credential = useRecord('credentials', credentialIds[index]);

@@ -1,9 +1,9 @@
 import { isAwaitingDoor, isRevocationStarted, type RoomLocation } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ResultHeading } from '@/components/ResultHeading';
 import { useFastPolling } from '@/hooks/useFastPolling';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { CredentialFacts } from '../detail/CredentialFacts';
@@ -20,7 +20,7 @@ interface EnrolmentStatusProps {
 }
 
 export function EnrolmentStatus({ credential, location }: EnrolmentStatusProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { period, problem, mainAction } = useCredentialDescription(credential);
   const retrySync = useRetrySync();
   useFastPolling(isAwaitingDoor(credential));

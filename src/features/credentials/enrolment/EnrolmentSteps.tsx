@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius } from '@/theme';
 
 const STEPS = ['goToReader', 'followPrompts', 'updates'] as const;
 
 export function EnrolmentSteps({ buildingName }: { buildingName: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <RowCard>

@@ -1,9 +1,9 @@
 import { CREDENTIAL_TYPES, type CredentialType } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceTile } from '@/components/ChoiceTile';
 import { Column, Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import type { BiometricType } from '../biometrics/ConsentNotice';
 import { ConsentSheet } from '../biometrics/ConsentSheet';
@@ -23,7 +23,7 @@ interface AccessChoicesProps {
 
 /** The three tiles of one holder, with the consent and the photo that a choice needs first. */
 export function AccessChoices({ holderName, choices, onSelect, onDeselect }: AccessChoicesProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [openFlow, setOpenFlow] = useState<BiometricType | null>(null);
   const isSelected = (type: CredentialType) => choices.some((choice) => choice.type === type);
   const closeFlow = () => setOpenFlow(null);

@@ -7,7 +7,6 @@ import {
 } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/Banner';
@@ -22,6 +21,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 
@@ -47,7 +47,7 @@ interface IssueCredentialFormProps {
 }
 
 export function IssueCredentialForm({ tenancy, rejectedPayload, onSubmit }: IssueCredentialFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const { createId, getRandomBytes } = useDevice().cryptography;
   const today = useAppSelector(selectToday);

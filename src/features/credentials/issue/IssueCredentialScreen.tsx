@@ -1,11 +1,11 @@
 import type { Tenancy } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMemberSession } from '@/hooks/useMemberSession';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { selectRecord } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
 
@@ -16,7 +16,7 @@ import { useShowIssuedAccess } from './useShowIssuedAccess';
 
 /** Without a `tenancyId` parameter, the flow starts by picking an occupied room. */
 export function IssueCredentialScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange } = useFormatters();
   const { store } = useMemberSession();
   const submitEdit = useSubmitEdit();

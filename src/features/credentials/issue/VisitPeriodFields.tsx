@@ -1,6 +1,5 @@
 import { isExpired } from '@lintel/domain';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -10,6 +9,7 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
@@ -26,7 +26,7 @@ import {
 const PRESET_HOUR_COUNTS = ['1', '2', '4', '24', '72'];
 
 export function VisitPeriodFields({ form }: { form: UseFormReturn<VisitorFormValues, unknown, VisitorFields> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatTimeRange = useTimeRangeFormatter();
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);

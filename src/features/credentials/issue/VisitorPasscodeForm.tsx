@@ -1,6 +1,5 @@
 import type { Room } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -10,6 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { usePermission } from '@/hooks/usePermission';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow, selectTimeZone } from '@/redux/selectors';
 
@@ -30,7 +30,7 @@ interface VisitorPasscodeFormProps {
 }
 
 export function VisitorPasscodeForm({ room, rejectedPayload, onSubmit }: VisitorPasscodeFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const location = useRoomLocation(room.id);
   const canManage = usePermission('manageCredentials');
   const now = useAppSelector(selectNow);

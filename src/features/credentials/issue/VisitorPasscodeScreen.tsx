@@ -1,12 +1,12 @@
 import { generatePasscode, type Room } from '@lintel/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/useDevice';
 import { usePermission } from '@/hooks/usePermission';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectTimeZone } from '@/redux/selectors';
 import { closeScreen } from '@/services/navigation';
@@ -19,7 +19,7 @@ import { VisitorPasscodeForm } from './VisitorPasscodeForm';
 
 /** Without a `roomId` parameter, the flow starts by picking a room. */
 export function VisitorPasscodeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId, getRandomBytes } = useDevice().cryptography;
   const formatTimeRange = useTimeRangeFormatter();
   const timeZone = useAppSelector(selectTimeZone);

@@ -1,20 +1,20 @@
 import { isNotDeleted, LIMITS, type Room } from '@lintel/domain';
 import { type Href, router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { usePermission } from '@/hooks/usePermission';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /**
  * Backs an Issue button, for `room` or for one that the form asks for. The screen renders `sheet`,
  * which is skipped when only a visitor passcode is possible.
  */
 export function useIssueMenu(room?: Room) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canManage = usePermission('manageCredentials');
   const canIssueToVisitor = usePermission(room?.status === 'occupied' ? 'manageCredentials' : 'issueVisitorPasscode');
   const [isOpen, setIsOpen] = useState(false);

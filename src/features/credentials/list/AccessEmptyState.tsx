@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/EmptyState';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import type { StatusFilter } from './accessFilters';
 
 export function AccessEmptyState({ status }: { status: StatusFilter }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const title = t(`access.empty.${status}`);
   if (status === 'all') return <EmptyState icon="key" title={title} message={t('access.emptyMessage')} />;
   if (status === 'problems' || status === 'failed') {

@@ -1,9 +1,9 @@
 import { CREDENTIAL_TYPES } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { OptionSheet } from '@/components/OptionSheet';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { STATUS_FILTERS, type StatusFilter, type TypeFilter } from './accessFilters';
 
@@ -15,7 +15,7 @@ interface AccessFilterChipsProps {
 }
 
 export function AccessFilterChips({ status, type, problemCount, onChange }: AccessFilterChipsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isChoosingType, setIsChoosingType] = useState(false);
   const typeOptions: { value: TypeFilter; label: string }[] = [
     ...CREDENTIAL_TYPES.map((value) => ({ value, label: t(`credentials.types.${value}`) })),

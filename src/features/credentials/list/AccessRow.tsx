@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,10 +6,11 @@ import { RowContainer } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatRoomAddress, formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
-import { CREDENTIAL_ACTIONS, getProblemTone } from '../credentialActions';
+import { CREDENTIAL_ACTIONS, type CredentialAction, getProblemTone } from '../credentialActions';
 import { CredentialBadge } from '../CredentialBadge';
 import { CredentialIcon } from '../CredentialIcon';
 import { getCredentialRoute } from '../credentialRoutes';
@@ -25,13 +25,27 @@ interface AccessRowProps {
   scope: 'organisation' | 'community' | 'room';
 }
 
+function ActionButton({ credentialId, action }: { credentialId: string; action: CredentialAction }) {
+  const t = useTranslate();
+  const startAction = useStartAction(credentialId, (prompt) => router.push(getCredentialRoute(credentialId, prompt)));
+  return (
+    <View style={useStyles().action}>
+      <Button
+        label={t(`access.actions.${action}`)}
+        icon={CREDENTIAL_ACTIONS[action].icon}
+        variant="text"
+        isCompact
+        onPress={() => startAction(action)}
+      />
+    </View>
+  );
+}
+
 /** A credential in a list, with the button that fixes its problem. */
 export function AccessRow({ credential, scope }: AccessRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const location = useRoomLocation(credential.roomId);
   const { typeName, period, problem, explanation, mainAction } = useCredentialDescription(credential);
-  const startAction = useStartAction(credential.id, (action) => router.push(getCredentialRoute(credential.id, action)));
   const formatLocation = scope === 'organisation' ? formatRoomAddress : formatRoomLabel;
   return (
     <>
@@ -61,17 +75,7 @@ export function AccessRow({ credential, scope }: AccessRowProps) {
           )}
         </View>
       </RowContainer>
-      {problem && mainAction && (
-        <View style={styles.action}>
-          <Button
-            label={t(`access.actions.${mainAction}`)}
-            icon={CREDENTIAL_ACTIONS[mainAction].icon}
-            variant="text"
-            isCompact
-            onPress={() => startAction(mainAction)}
-          />
-        </View>
-      )}
+      {problem && mainAction && <ActionButton credentialId={credential.id} action={mainAction} />}
     </>
   );
 }

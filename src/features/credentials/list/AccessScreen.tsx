@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { NoResults } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectCommunityFilter, selectNow } from '@/redux/selectors';
 
@@ -23,7 +23,7 @@ import { useAccessCriteria } from './useAccessCriteria';
 import { useMatchingCredentials } from './useMatchingCredentials';
 
 export function AccessScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { criteria, changeCriteria } = useAccessCriteria();
   const { credentials, problemCount } = useMatchingCredentials(criteria);
   const communityCount = useAppSelector((state) => selectCommunities(state).length);
@@ -48,6 +48,7 @@ export function AccessScreen() {
       <RecordList
         items={credentials}
         compareItems={compareCredentials}
+        query={query}
         renderItem={(credential) => (
           <AccessRow credential={credential} scope={isOneCommunity ? 'community' : 'organisation'} />
         )}

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/layout/BottomBar';
@@ -10,6 +9,7 @@ import { RecordList } from '@/components/RecordList';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
 
@@ -20,7 +20,7 @@ import { AccessRow } from './AccessRow';
 
 /** Every credential that one room has had. */
 export function RoomAccessScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();
   const location = useRoomLocation(roomId);
   const credentials = useRoomRecords('credentials', roomId);

@@ -1,15 +1,15 @@
 import { canWorkInCommunity, compareNaturally, type RepairTicket } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useTable } from '@/hooks/useRecords';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
 export function AssigneeSheet({ ticket, onClose }: { ticket: RepairTicket; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const { member } = useAppSelector(selectProfile);

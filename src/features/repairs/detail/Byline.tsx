@@ -1,14 +1,14 @@
 import type { Timestamp } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useMemberName } from '../useMemberName';
 
 /** Who made an event or a note, and when. */
 export function Byline({ memberId, at, isQueued }: { memberId: string; at: Timestamp; isQueued?: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatters();
   const memberName = useMemberName(memberId);
   return (

@@ -1,18 +1,18 @@
 import type { Edit, RepairStatus, RepairTicket } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function hasNextStep({ status }: RepairTicket): boolean {
   return status !== 'closed' && status !== 'cancelled';
 }
 
 export function NextStepButton({ ticket: { id: ticketId, status } }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const submission = useAction((edit: Edit) => submitEdit(edit).catch(showError));

@@ -1,16 +1,16 @@
 import { formatMoney, isTicketOpen, type RepairTicket } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useMemberName } from '../useMemberName';
 import { AssigneeSheet } from './AssigneeSheet';
 
 export function RepairFacts({ ticket }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const assigneeName = useMemberName(ticket.assigneeId);
   const [isAssigning, setIsAssigning] = useState(false);
   const { id: ticketId, cost, source, reportedBy } = ticket;

@@ -1,18 +1,18 @@
 import { isTicketOpen, type RepairPriority, type RepairTicket } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/ActionMenu';
 import { OptionSheet } from '@/components/OptionSheet';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useRecord } from '@/hooks/useRecords';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { usePriorityOptions } from '../usePriorityOptions';
 
 export function RepairMenu({ ticket }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const priorityOptions = usePriorityOptions();

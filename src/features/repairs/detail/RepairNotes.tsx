@@ -1,6 +1,5 @@
 import { compareStrings, type RepairTicket } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
 import { RowContainer } from '@/components/ListRow';
@@ -8,12 +7,13 @@ import { Section } from '@/components/Section';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { EmptySectionCard } from '../EmptySectionCard';
 import { Byline } from './Byline';
 
 export function RepairNotes({ ticket }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const notes = useRoomRecords('repairNotes', ticket.roomId)
     .filter(({ ticketId }) => ticketId === ticket.id)
     .sort((first, second) => compareStrings(first.createdAt, second.createdAt));

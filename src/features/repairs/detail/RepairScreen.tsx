@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useRecord } from '@/hooks/useRecords';
 import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { formatTicketLocation } from '../formatTicketLocation';
 import { hasNextStep, NextStepButton } from './NextStepButton';
@@ -17,7 +17,7 @@ import { RepairTimeline } from './RepairTimeline';
 import { TenantContact } from './TenantContact';
 
 export function RepairScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const ticket = useRecord('repairTickets', ticketId);
   const location = useRoomLocation(ticket?.roomId);

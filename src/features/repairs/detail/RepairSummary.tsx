@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/Card';
 import { QueuedBadge } from '@/components/QueuedBadge';
 import { Row } from '@/components/Stack';
@@ -7,13 +5,14 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { STATUS_TONES } from '../repairAppearance';
 
 export function RepairSummary({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatters();
   const submitEdit = useSubmitEdit();
   const { id: ticketId, status, priority } = ticket;

@@ -1,5 +1,4 @@
 import { isTicketOpen, REPAIR_STATUSES, type RepairStatus, type RepairTicket } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -8,6 +7,7 @@ import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
@@ -21,7 +21,7 @@ function getEventIcon(status: RepairStatus, isLast: boolean): IconName {
 }
 
 function EventRow({ event, isLast }: { event: CachedRecord<'repairEvents'>; isLast: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const assigneeName = useMemberName(event.assigneeId);
   const { toStatus, note } = event;
@@ -41,7 +41,7 @@ function EventRow({ event, isLast }: { event: CachedRecord<'repairEvents'>; isLa
 }
 
 export function RepairTimeline({ ticket }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // Statuses only move forward, so their order holds even when two phones' clocks disagree.
   const events = useRoomRecords('repairEvents', ticket.roomId)
     .filter(({ ticketId }) => ticketId === ticket.id)

@@ -1,15 +1,15 @@
 import { formatPhone, type Room } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { CallButton } from '@/components/CallButton';
 import { RowCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useCurrentTenancy, useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** The room's present tenant, with whom a visit is arranged. */
 export function TenantContact({ room }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tenant = useTenant(useCurrentTenancy(room));
   if (!tenant?.phone) return null;
   return (

@@ -1,18 +1,18 @@
 import { REPAIR_CATEGORIES } from '@lintel/domain';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceTile } from '@/components/ChoiceTile';
 import { Field } from '@/components/form/Field';
 import { type FieldBinding, useField } from '@/components/form/useField';
 import { Column, Row } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { CATEGORY_APPEARANCES } from '../repairAppearance';
 
 const CATEGORY_ROWS = [REPAIR_CATEGORIES.slice(0, 3), REPAIR_CATEGORIES.slice(3)];
 
 export function CategoryField<Values extends FieldValues, Output>(binding: FieldBinding<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { value, setValue, error } = useField(binding);
   const label = t('repairs.field.category');
   return (

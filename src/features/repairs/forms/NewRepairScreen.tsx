@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/providers/ToastProvider';
 import { useDevice } from '@/hooks/useDevice';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { RoomPicker } from '../../rooms/RoomPicker';
@@ -16,7 +16,7 @@ function selectRoom(roomId: string): void {
 
 /** Without a `roomId` parameter, the flow starts by picking a room. */
 export function NewRepairScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId } = useDevice().cryptography;
   const showToast = useToast();
   const submitEdit = useSubmitEdit();

@@ -1,6 +1,5 @@
 import { allowBlankText, amountTextSchema, formatAmount, type RepairTicket, summarizeTicket } from '@lintel/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/Card';
@@ -10,12 +9,13 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 const formSchema = z.object({ cost: allowBlankText(amountTextSchema) });
 
 function RepairCostForm({ ticket }: { ticket: RepairTicket }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const rejectedItem = useRejectedItem('updateRepairTicket');
   const { cost: initialCost = null } = rejectedItem?.payload ?? ticket;
@@ -47,7 +47,7 @@ function RepairCostForm({ ticket }: { ticket: RepairTicket }) {
 }
 
 export function RepairCostScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const ticket = useRetainedRecord('repairTickets', ticketId);
   return ticket ? <RepairCostForm ticket={ticket} /> : <MissingRecordScreen title={t('repairs.recordCost')} />;

@@ -1,7 +1,6 @@
 import { type RoomLocation, shortTextSchema, ticketFieldsSchema } from '@lintel/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card, RowCard } from '@/components/Card';
@@ -17,6 +16,7 @@ import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { formatRoomLabel } from '@/hooks/useRoomLocation';
 import { useCurrentTenancy, useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
@@ -42,7 +42,7 @@ interface RepairFormProps {
 
 /** The back button and the back swipe return to the form, which keeps its values. */
 function RoomChangePicker({ onSelect, onClose }: { onSelect: (roomId: string) => void; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useLeaveGuard({ isGuarded: true, onStepBack: onClose });
   const selectRoom = (roomId: string) => {
     onSelect(roomId);
@@ -52,7 +52,7 @@ function RoomChangePicker({ onSelect, onClose }: { onSelect: (roomId: string) =>
 }
 
 export function RepairForm({ location, initialFields, onRoomChange, onSubmit }: RepairFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { member } = useAppSelector(selectProfile);
   const tenant = useTenant(useCurrentTenancy(location.room));
   const priorityOptions = usePriorityOptions();

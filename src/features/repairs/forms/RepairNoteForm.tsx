@@ -1,7 +1,6 @@
 import { canTransitionTicket, hasWorkNote, longTextSchema, type RepairTicket, summarizeTicket } from '@lintel/domain';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/Banner';
@@ -10,6 +9,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const formSchema = z.object({ text: longTextSchema });
 
@@ -26,7 +26,7 @@ interface RepairNoteFormProps {
 
 /** When another phone has overtaken the transition, the form keeps its text and saves it as a plain note. */
 export function RepairNoteForm({ ticket, requestedMode, rejectedText, onSubmit }: RepairNoteFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const roomNotes = useRoomRecords('repairNotes', ticket.roomId);
   const form = useZodForm(formSchema, { text: rejectedText ?? '' });
   const { control } = form;

@@ -1,18 +1,18 @@
 import type { Edit } from '@lintel/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useDevice } from '@/hooks/useDevice';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { type NoteMode, RepairNoteForm } from './RepairNoteForm';
 
 /** Adds a note or, with a `toStatus` parameter, finishes or cancels the ticket with one. */
 export function RepairNoteScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId } = useDevice().cryptography;
   const submitEdit = useSubmitEdit();
   const { ticketId, toStatus } = useLocalSearchParams<{ ticketId: string; toStatus?: string }>();

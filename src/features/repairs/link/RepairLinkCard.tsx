@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { spacing, useTheme } from '@/theme';
 
 import { QR_CODE_SIZE, QrCode } from './QrCode';
 
 /** `url` is undefined while the link loads. */
 export function RepairLinkCard({ url }: { url: string | undefined }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>

@@ -1,6 +1,5 @@
 import type { RoomLocation } from '@lintel/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -13,13 +12,14 @@ import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useRecord } from '@/hooks/useRecords';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateError } from '@/i18n/translateError';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { RepairLinkCard } from './RepairLinkCard';
 
 function LinkActions({ url, address }: { url: string; address: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { copyText, shareText } = useDevice();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -34,7 +34,7 @@ function LinkActions({ url, address }: { url: string; address: string }) {
 }
 
 function RepairLink({ tenancy, location }: { tenancy: CachedRecord<'tenancies'>; location: RoomLocation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: url, error, refetch } = useRepairLink(tenancy);
   const address = formatRoomAddress(location);
 
@@ -69,7 +69,7 @@ function RepairLink({ tenancy, location }: { tenancy: CachedRecord<'tenancies'>;
 }
 
 export function RepairLinkScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tenancyId } = useLocalSearchParams<{ tenancyId: string }>();
   const tenancy = useRecord('tenancies', tenancyId);
   const location = useRoomLocation(tenancy?.roomId);

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import type { RepairFilters } from './useRepairFilters';
 
@@ -12,7 +11,7 @@ interface NoMatchingRepairsProps {
 
 /** The empty state of a list whose `filters` exclude every ticket. Its button clears all of them but the query. */
 export function NoMatchingRepairs({ filters: { status, priority, isMine, query }, onChange }: NoMatchingRepairsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasQuery = query.trim() !== '';
   const clearButton = (
     <Button

@@ -1,6 +1,5 @@
 import { summarizeTicket } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
@@ -18,7 +18,7 @@ import { RepairStatusBadge } from '../RepairStatusBadge';
 import { useMemberName } from '../useMemberName';
 
 export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { formatAge } = useFormatters();
   const location = useRoomLocation(ticket.roomId);

@@ -1,9 +1,9 @@
 import { REPAIR_STATUSES } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { OptionSheet } from '@/components/OptionSheet';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { usePriorityOptions } from '../usePriorityOptions';
 import type { RepairFilters } from './useRepairFilters';
@@ -15,7 +15,7 @@ interface RepairFilterChipsProps {
 }
 
 export function RepairFilterChips({ filters, unfinishedCount, onChange }: RepairFilterChipsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const priorityOptions = usePriorityOptions();
   const [openSheet, setOpenSheet] = useState<'status' | 'priority' | null>(null);
   const { status, priority, isMine } = filters;

@@ -1,7 +1,6 @@
 import { isTicketOpen } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,6 +11,7 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useFilteredTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 
@@ -24,7 +24,7 @@ import { useMatchingTickets } from './useMatchingTickets';
 import { useRepairFilters } from './useRepairFilters';
 
 export function RepairsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { filters, updateFilters } = useRepairFilters();
   const hasCommunities = useAppSelector(selectCommunities).length > 0;
   const allTickets = useFilteredTable('repairTickets');
@@ -53,6 +53,7 @@ export function RepairsScreen() {
         variant="cards"
         items={tickets}
         compareItems={compareTickets}
+        query={filters.query}
         renderItem={(ticket) => <RepairCard ticket={ticket} />}
         header={
           <>

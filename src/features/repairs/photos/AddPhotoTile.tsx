@@ -1,6 +1,5 @@
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform } from 'react-native';
 
 import { RowCard } from '@/components/Card';
@@ -13,6 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, useTheme } from '@/theme';
 
 import { usePhotoPicker } from './usePhotoPicker';
@@ -25,7 +25,7 @@ interface AddPhotoTileProps {
 }
 
 export function AddPhotoTile({ maxCount, onAdd }: AddPhotoTileProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   const { openSettings } = useDevice();

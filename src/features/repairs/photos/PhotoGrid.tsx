@@ -1,11 +1,11 @@
 import { LIMITS } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, radius, sizes, spacing } from '@/theme';
 
 import { AddPhotoTile, PHOTO_TILE_SIZE } from './AddPhotoTile';
@@ -20,7 +20,7 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ photoIds, onAdd, onRemove }: PhotoGridProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const remainingCount = LIMITS.photosPerTicket - photoIds.length;

@@ -1,6 +1,5 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { brandColors, spacing } from '@/theme';
 
 import { RepairPhoto } from './RepairPhoto';
@@ -21,7 +21,7 @@ interface PhotoViewerProps {
 
 /** Full-screen photos with swiping and pinch-to-zoom. It is open while it is mounted. */
 export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, height } = useWindowDimensions();
   const topPadding = { paddingTop: useSafeAreaInsets().top + spacing.md };
   const gallery = useRef<GalleryRefType>(null);

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getPhotoSource } from '@/api/services/photos';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
 /** The phone's own file while the photo waits for upload, and otherwise the server's copy. */
@@ -26,7 +26,7 @@ function usePhotoSource(photoId: string) {
 
 /** Fills its parent. A photo that has been shown once stays in expo-image's disk cache for offline use. */
 export function RepairPhoto({ photoId, variant }: { photoId: string; variant: 'thumbnail' | 'fullScreen' }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const source = usePhotoSource(photoId);
   const connection = useAppSelector((state) => state.syncStatus.connection);
   // A change of source or connection makes a new attempt.

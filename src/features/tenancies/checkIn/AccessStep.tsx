@@ -1,6 +1,5 @@
 import { formatMoney } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { Card, RowCard } from '@/components/Card';
@@ -9,6 +8,7 @@ import { InfoRow } from '@/components/InfoRow';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { type AccessChoice, removeChoice } from '../../credentials/issue/accessChoice';
 import { AccessChoices } from '../../credentials/issue/AccessChoices';
@@ -22,7 +22,7 @@ interface OccupantCardProps {
 }
 
 function OccupantCard({ access: { form }, index, tenantName }: OccupantCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const occupant = useWatch({ control: form.control, name: `occupants.${index}` });
   const position = index + 1;
   const role = index === 0 ? t('checkIn.tenant') : t('checkIn.occupant', { position });
@@ -77,7 +77,7 @@ interface AccessStepProps {
 }
 
 export function AccessStep({ access, tenant, lease }: AccessStepProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange } = useFormatters();
   return (
     <>

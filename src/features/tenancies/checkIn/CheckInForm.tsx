@@ -1,7 +1,6 @@
 import { isNotDeleted, type Room } from '@lintel/domain';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { FormLayout } from '@/components/form/FormLayout';
 import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { useAction } from '@/hooks/useAction';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { SaveDraftContext } from '../../credentials/biometrics/SaveDraftContext';
 import { RevocationWarning } from '../../credentials/RevocationWarning';
@@ -44,7 +44,7 @@ interface CheckInFormProps {
 }
 
 export function CheckInForm({ room, rejectedPayload, draftValues, onRoomChange, onSubmit }: CheckInFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const location = useRoomLocation(room.id);
   const { tenantForm, leaseForm, access, getValues, buildPayload } = useCheckInForms(
     room,

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Skeleton } from '@/components/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRetainedRecord } from '@/hooks/useRecords';
 import { useRejectedItem, useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { closeScreen } from '@/services/navigation';
 
 import { useShowIssuedAccess } from '../../credentials/issue/useShowIssuedAccess';
@@ -21,7 +21,7 @@ function selectRoom(roomId: string): void {
 
 /** Without a `roomId` parameter, the flow starts by picking a vacant room. */
 export function CheckInScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange } = useFormatters();
   const submitEdit = useSubmitEdit();
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();

@@ -1,6 +1,5 @@
 import { type CalendarDate, findLeaseTermError, getPresetEndDate } from '@lintel/domain';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { AmountField } from '@/components/form/AmountField';
@@ -8,6 +7,7 @@ import { DateField } from '@/components/form/DateField';
 import { FieldPair } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateValidationCode } from '@/i18n/translateError';
 
 import type { LeaseFields, LeaseFormValues } from '../tenancyFormSchemas';
@@ -16,14 +16,14 @@ import { findPresetMonths, TermPresets } from '../TermPresets';
 type LeaseForm = UseFormReturn<LeaseFormValues, unknown, LeaseFields>;
 
 export function useLeaseTermError({ control }: LeaseForm): string | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const errorCode = findLeaseTermError({ startDate, endDate });
   return errorCode && translateValidationCode(t, errorCode);
 }
 
 export function LeaseStep({ form }: { form: LeaseForm }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control, setValue } = form;
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const termError = useLeaseTermError(form);

@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 import { brandColors, radius } from '@/theme';
 
 const STEPS = [
@@ -16,7 +16,7 @@ const STEPS = [
 type CheckInStep = (typeof STEPS)[number]['name'];
 
 export function StepIndicator({ step }: { step: CheckInStep }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const currentIndex = STEPS.findIndex(({ name }) => name === step);
   const label = t('checkIn.stepPosition', {
     position: currentIndex + 1,

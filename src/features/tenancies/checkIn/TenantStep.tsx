@@ -1,18 +1,18 @@
 import { LIMITS } from '@lintel/domain';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { PhoneField } from '@/components/form/PhoneField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { DocumentTypeField, IdNumberField } from '../DocumentFields';
 import type { TenantFields, TenantFormValues } from '../tenancyFormSchemas';
 
 export function TenantStep({ control }: { control: Control<TenantFormValues, unknown, TenantFields> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const documentType = useWatch({ control, name: 'documentType' });
   // Autofill is off, because it would offer the manager's own details.
   const fieldProps = { control, autoComplete: 'off', autoCorrect: false } as const;

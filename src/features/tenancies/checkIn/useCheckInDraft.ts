@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useAuth } from '@/components/providers/AuthProvider';
 import { useToast } from '@/components/providers/ToastProvider';
 import { useDevice } from '@/hooks/useDevice';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { type CheckInValues, createDraftStorage } from './draftStorage';
 
@@ -36,7 +36,7 @@ export function useSaveDraft(roomId: string, getValues: () => CheckInValues): ()
 
 /** Reopens check-in when the app starts with a draft, which means that it was terminated while Settings was open. */
 export function useResumeCheckIn(): void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const draftStorage = useDraftStorage();
   const announceRestoration = useEffectEvent(() => showToast(t('checkInDraft.restored')));

@@ -1,10 +1,10 @@
 import { type CredentialRequest, type OperationPayload, reportCode, shortTextSchema } from '@lintel/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useZodForm } from '@/components/form/useZodForm';
 import { useDevice } from '@/hooks/useDevice';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { useFacePhotoCleanup } from '../../credentials/biometrics/useFacePhotoCleanup';
 import { accessChoiceSchema, buildRequest, listPhotoIds } from '../../credentials/issue/accessChoice';
@@ -27,7 +27,7 @@ export function useOccupantAccess(
   rejectedPayload: OperationPayload<'checkInTenant'> | undefined,
   draftOccupants: CheckInValues['occupants'] | undefined,
 ) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { createId, getRandomBytes } = useDevice().cryptography;
   const rejectedRequests = rejectedPayload && groupRequestsByOccupant(rejectedPayload);
   const form = useZodForm(formSchema, { occupants: draftOccupants ?? restoreOccupants(rejectedRequests) });
