@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/redux/hooks';
 import { areListsEqual, selectChunks, selectCommunityFilter, selectRecord, selectTable } from '@/redux/selectors';
-import { type CachedRecord, listRoomRecords } from '@/services/sync/chunks';
+import { type CachedRecord, type Chunks, listRoomRecords } from '@/services/sync/chunks';
 
-type CommunityTableName = Exclude<TableName, 'members' | 'communities'>;
+export type CommunityTableName = Exclude<TableName, 'members' | 'communities'>;
 
 /**
  * The record with `id`, even if it is soft-deleted. Finding a record that belongs to a room scans
@@ -33,14 +33,22 @@ export function useTable<Table extends TableName>(table: Table): CachedRecord<Ta
   return useAppSelector((state) => selectTable(state, table), isFocused ? areListsEqual : ignoreChanges);
 }
 
-/** The records of `table` in the community that the selector shows. */
-export function useFilteredTable<Table extends CommunityTableName>(table: Table): CachedRecord<Table>[] {
-  const records = useTable(table);
+/** All records. As with `useTable`, a screen that is not focused keeps its last ones. */
+export function useChunks(): Chunks {
+  return useAppSelector(selectChunks, useIsFocused() ? Object.is : ignoreChanges);
+}
+
+/** Those of `records` that are in the community that the selector shows. */
+export function useCommunityRecords<Item extends { communityId: string }>(records: Item[]): Item[] {
   const communityId = useAppSelector(selectCommunityFilter);
   return useMemo(
     () => (communityId ? records.filter((record) => record.communityId === communityId) : records),
     [records, communityId],
   );
+}
+
+export function useFilteredTable<Table extends CommunityTableName>(table: Table): CachedRecord<Table>[] {
+  return useCommunityRecords(useTable(table));
 }
 
 /**

@@ -12,7 +12,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
-import { createTextMatcher } from '@/services/search';
+import { createTextMatcher } from '@/services/search/patterns';
 
 import { CommunityCard } from './CommunityCard';
 import { NoCommunities } from './NoCommunities';

@@ -12,7 +12,6 @@ import { spacing } from '@/theme';
 
 import { NoCommunities } from '../communities/NoCommunities';
 import { RevocationAlert } from '../credentials/RevocationAlert';
-import { useBackgroundIndexing } from '../search/useBackgroundIndexing';
 import { AttentionSection } from './AttentionSection';
 import { CountCards } from './CountCards';
 import { HomeHeader } from './HomeHeader';
@@ -23,7 +22,6 @@ export function HomeScreen() {
   const t = useTranslate();
   const isLoading = useAppSelector(selectIsLoading);
   const hasCommunities = useAppSelector((state) => selectCommunities(state).length > 0);
-  useBackgroundIndexing();
   return (
     <HomeLayout>
       <HomeHeader />

@@ -25,6 +25,6 @@ export function compareAttentionItems(first: AttentionItem, second: AttentionIte
 /** The urgent repairs, overdue leases and ending leases of the selected community. */
 export function useAttentionItems(): Record<(typeof ATTENTION_KINDS)[number], AttentionItem[]> {
   const tickets = useFilteredTable('repairTickets');
-  const { overdue, ending } = useTenancyGroups();
+  const { overdue, ending } = useTenancyGroups(useFilteredTable('tenancies'));
   return useMemo(() => ({ urgent: tickets.filter(needsUrgentWork), overdue, ending }), [tickets, overdue, ending]);
 }

@@ -1,22 +1,21 @@
-import { isNotDeleted, type Room, type RoomStatus } from '@lintel/domain';
+import { isNotDeleted, type RoomStatus } from '@lintel/domain';
 import { type ReactNode, useMemo } from 'react';
 
 import { EmptyState, NoResults } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { useFilteredTable } from '@/hooks/useRecords';
+import { useSearchedTable } from '@/hooks/useSearch';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useAppSelector } from '@/redux/hooks';
-import { selectChunks } from '@/redux/selectors';
-import { createTextMatcher } from '@/services/search';
-import { type Chunks, listRoomRecords } from '@/services/sync/chunks';
+import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
 import { RoomRow } from './RoomRow';
 import { useCompareRooms } from './useCompareRooms';
 
-function findTenantName(chunks: Chunks, room: Room): string | undefined {
-  const tenancy = listRoomRecords(chunks, 'tenancies', room.id).find(({ status }) => status === 'active');
-  return listRoomRecords(chunks, 'tenants', room.id).find(({ id }) => id === tenancy?.tenantId)?.name;
+function listRoomEntries(chunk: Chunk) {
+  return chunk.rooms.map((room) => {
+    const tenancy = findChunkRecord(chunk, 'tenancies', room.currentTenancyId);
+    return { item: room, room, texts: [findChunkRecord(chunk, 'tenants', tenancy?.tenantId)?.name] };
+  });
 }
 
 interface RoomListProps {
@@ -33,18 +32,12 @@ interface RoomListProps {
 export function RoomList({ status, query, onSelect, header, emptyAction }: RoomListProps) {
   const t = useTranslate();
   const isNarrow = useIsNarrow();
-  const chunks = useAppSelector(selectChunks);
-  const allRooms = useFilteredTable('rooms');
+  const matchingRooms = useSearchedTable('rooms', listRoomEntries, query);
   const compareRooms = useCompareRooms();
-  const rooms = useMemo(() => {
-    const matchesQuery = createTextMatcher(query);
-    return allRooms.filter(
-      (room) =>
-        (!status || room.status === status) &&
-        isNotDeleted(room) &&
-        (matchesQuery(room.number) || matchesQuery(findTenantName(chunks, room))),
-    );
-  }, [allRooms, chunks, status, query]);
+  const rooms = useMemo(
+    () => matchingRooms.filter((room) => (!status || room.status === status) && isNotDeleted(room)),
+    [matchingRooms, status],
+  );
 
   return (
     <RecordList

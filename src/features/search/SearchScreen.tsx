@@ -1,6 +1,6 @@
 import { compareStrings } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -9,49 +9,44 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useSearch } from '@/hooks/useSearch';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useAppSelector } from '@/redux/hooks';
-import { selectChunks } from '@/redux/selectors';
 
 import { AccessRow } from '../credentials/list/AccessRow';
 import { RoomRow } from '../rooms/RoomRow';
 import { useCompareRooms } from '../rooms/useCompareRooms';
 import { TenantRow } from '../tenants/TenantRow';
-import { getSearchIndex, type SearchEntry } from './searchIndex';
-import { compareRelevance, searchRecords } from './searchRecords';
+import { compareRelevance, listResultEntries, type SearchResult } from './searchResults';
 
 function openRoom(roomId: string): void {
   router.push(`/room/${roomId}`);
 }
 
-function renderResult(entry: SearchEntry, isNarrow: boolean) {
-  switch (entry.kind) {
+function renderResult(result: SearchResult, isNarrow: boolean) {
+  switch (result.kind) {
     case 'room':
-      return <RoomRow room={entry.room} isNarrow={isNarrow} onPress={openRoom} />;
+      return <RoomRow room={result.room} isNarrow={isNarrow} onPress={openRoom} />;
     case 'tenant':
-      return <TenantRow tenancy={entry.tenancy} isPhoneShown />;
+      return <TenantRow tenancy={result.tenancy} isPhoneShown />;
     case 'holder':
-      return <AccessRow credential={entry.credential} scope="organisation" />;
+      return <AccessRow credential={result.credential} scope="organisation" />;
   }
 }
 
 function SearchResults({ query }: { query: string }) {
   const t = useTranslate();
   const isNarrow = useIsNarrow();
-  const chunks = useAppSelector(selectChunks);
   const compareRooms = useCompareRooms();
-  const results = useMemo(() => searchRecords(chunks, query), [chunks, query]);
-  const compareResults = (first: SearchEntry, second: SearchEntry) =>
+  const results = useSearch(listResultEntries, query) ?? [];
+  const compareResults = (first: SearchResult, second: SearchResult) =>
     compareRelevance(first, second) || compareRooms(first.room, second.room) || compareStrings(first.id, second.id);
-  // Completes the index while the keyboard opens, so that the first keystroke does not wait for it.
-  useEffect(() => void getSearchIndex(chunks), [chunks]);
 
   return (
     <RecordList
       items={results}
       query={query}
       compareItems={compareResults}
-      renderItem={(entry) => renderResult(entry, isNarrow)}
+      renderItem={(result) => renderResult(result, isNarrow)}
       header={
         results.length > 0 && (
           <Text variant="label" color="muted" aria-live="polite">

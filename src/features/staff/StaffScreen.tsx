@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { useTranslate } from '@/hooks/useTranslate';
-import { createTextMatcher } from '@/services/search';
+import { createTextMatcher } from '@/services/search/patterns';
 
 import { InvitationsErrorBanner } from './InvitationsErrorBanner';
 import { InvitationSheet } from './InvitationSheet';

@@ -10,9 +10,11 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useSearchedTable } from '@/hooks/useSearch';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
+import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
 import { NoCommunities } from '../communities/NoCommunities';
 import { compareEndDates, compareRecency, ENDING_SOON_DAYS, TENANCY_GROUPS, type TenancyGroup } from './tenancyGroups';
@@ -25,6 +27,14 @@ const EMPTY_APPEARANCES = {
   overdue: { icon: 'checkmark-circle', tone: 'success' },
   former: { icon: 'archive', tone: 'neutral' },
 } as const;
+
+function listTenancyEntries(chunk: Chunk) {
+  return chunk.tenancies.map((tenancy) => {
+    const tenant = findChunkRecord(chunk, 'tenants', tenancy.tenantId);
+    const room = findChunkRecord(chunk, 'rooms', tenancy.roomId);
+    return { item: tenancy, texts: [tenant?.name], phone: tenant?.phone, room };
+  });
+}
 
 function NoTenants({ group, hasQuery }: { group: TenancyGroup; hasQuery: boolean }) {
   const t = useTranslate();
@@ -44,7 +54,7 @@ export function TenantsScreen() {
   const [group, setGroup] = useState<TenancyGroup>('current');
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
-  const groups = useTenancyGroups(query.trim());
+  const groups = useTenancyGroups(useSearchedTable('tenancies', listTenancyEntries, query));
 
   return (
     <Screen>

@@ -60,6 +60,11 @@ export function findRecord<Table extends TableName>(
   return undefined;
 }
 
+/** Finds a record in a chunk that is known to hold it, such as the room of a credential in that chunk. */
+export function findChunkRecord<Table extends TableName>(chunk: Chunk, table: Table, id: string | null | undefined) {
+  return chunk[table].find((record) => record.id === id);
+}
+
 export function listRoomRecords<Table extends TableName>(
   chunks: Chunks,
   table: Table,

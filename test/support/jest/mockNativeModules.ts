@@ -29,5 +29,5 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // React Native defines these two globals, but its Jest preset does not.
-globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.requestIdleCallback = (callback) => setTimeout(() => callback({ timeRemaining: () => 50 }));
 globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);

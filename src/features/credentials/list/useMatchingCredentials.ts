@@ -1,31 +1,34 @@
 import { useMemo } from 'react';
 
 import { useFilteredTable } from '@/hooks/useRecords';
+import { useSearchedTable } from '@/hooks/useSearch';
 import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
-import { createTextMatcher } from '@/services/search';
+import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
 import { matchesStatus, matchesType } from './accessFilters';
 import type { AccessCriteria } from './useAccessCriteria';
 
+function listCredentialEntries(chunk: Chunk) {
+  return chunk.credentials.map((credential) => ({
+    item: credential,
+    texts: [credential.holderName],
+    room: findChunkRecord(chunk, 'rooms', credential.roomId),
+  }));
+}
+
 /** The selected community's credentials that match the criteria, and how many of all of them have a problem. */
 export function useMatchingCredentials({ status, type, query }: AccessCriteria) {
   const allCredentials = useFilteredTable('credentials');
-  const rooms = useFilteredTable('rooms');
+  const foundCredentials = useSearchedTable('credentials', listCredentialEntries, query);
   const now = useAppSelector(selectNow);
-  const searchText = query.trim();
 
-  const filteredCredentials = useMemo(
-    () =>
-      allCredentials.filter((credential) => matchesType(credential, type) && matchesStatus(credential, status, now)),
-    [allCredentials, status, type, now],
-  );
   const credentials = useMemo(() => {
-    if (!searchText) return filteredCredentials;
-    const matchesText = createTextMatcher(searchText);
-    const roomIds = new Set(rooms.filter((room) => matchesText(room.number)).map((room) => room.id));
-    return filteredCredentials.filter(({ roomId, holderName }) => roomIds.has(roomId) || matchesText(holderName));
-  }, [filteredCredentials, rooms, searchText]);
+    if (status === 'all' && type === null) return foundCredentials;
+    return foundCredentials.filter(
+      (credential) => matchesType(credential, type) && matchesStatus(credential, status, now),
+    );
+  }, [foundCredentials, status, type, now]);
   const problemCount = useMemo(
     () => allCredentials.filter((credential) => matchesStatus(credential, 'problems', now)).length,
     [allCredentials, now],

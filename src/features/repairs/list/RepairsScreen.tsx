@@ -1,6 +1,4 @@
-import { isTicketOpen } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { EmptyState } from '@/components/EmptyState';
@@ -28,9 +26,7 @@ export function RepairsScreen() {
   const { filters, updateFilters } = useRepairFilters();
   const hasCommunities = useAppSelector(selectCommunities).length > 0;
   const allTickets = useFilteredTable('repairTickets');
-  const openTickets = useMemo(() => allTickets.filter(isTicketOpen), [allTickets]);
-  const tickets = useMatchingTickets(filters.status === 'unfinished' ? openTickets : allTickets, filters);
-  const unfinishedCount = useMatchingTickets(openTickets, { ...filters, status: 'unfinished' }).length;
+  const { tickets, unfinishedCount } = useMatchingTickets(filters);
 
   function renderEmptyState() {
     if (!hasCommunities) return <NoCommunities />;

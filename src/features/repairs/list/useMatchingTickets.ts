@@ -1,31 +1,34 @@
 import { isTicketOpen } from '@lintel/domain';
 import { useMemo } from 'react';
 
+import { useSearchedTable } from '@/hooks/useSearch';
 import { useAppSelector } from '@/redux/hooks';
-import { selectChunks, selectProfile } from '@/redux/selectors';
-import { createTextMatcher } from '@/services/search';
-import { type CachedRecord, findRecord } from '@/services/sync/chunks';
+import { selectProfile } from '@/redux/selectors';
+import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
 import type { RepairFilters } from './useRepairFilters';
 
-export function useMatchingTickets(tickets: CachedRecord<'repairTickets'>[], filters: RepairFilters) {
-  const chunks = useAppSelector(selectChunks);
+function listTicketEntries(chunk: Chunk) {
+  return chunk.repairTickets.map((ticket) => ({
+    item: ticket,
+    texts: [ticket.description, ticket.reportedBy],
+    room: findChunkRecord(chunk, 'rooms', ticket.roomId),
+  }));
+}
+
+/** The selected community's tickets that match the filters, and how many would with the status `unfinished`. */
+export function useMatchingTickets({ status, priority, isMine, query }: RepairFilters) {
+  const foundTickets = useSearchedTable('repairTickets', listTicketEntries, query);
   const memberId = useAppSelector(selectProfile).member.id;
-  const { status, priority, isMine, query } = filters;
   return useMemo(() => {
-    const filteredTickets = tickets.filter(
-      (ticket) =>
-        (status === 'unfinished' ? isTicketOpen(ticket) : !status || ticket.status === status) &&
-        (!priority || ticket.priority === priority) &&
-        (!isMine || ticket.assigneeId === memberId),
+    const ticketsOfAnyStatus = foundTickets.filter(
+      (ticket) => (!priority || ticket.priority === priority) && (!isMine || ticket.assigneeId === memberId),
     );
-    if (query.trim() === '') return filteredTickets;
-    const matchesQuery = createTextMatcher(query);
-    return filteredTickets.filter(
-      ({ description, reportedBy, roomId }) =>
-        matchesQuery(description) ||
-        matchesQuery(reportedBy) ||
-        matchesQuery(findRecord(chunks, 'rooms', roomId)?.number),
-    );
-  }, [tickets, status, priority, isMine, query, chunks, memberId]);
+    const unfinishedTickets = ticketsOfAnyStatus.filter(isTicketOpen);
+    const tickets =
+      status === 'unfinished'
+        ? unfinishedTickets
+        : ticketsOfAnyStatus.filter((ticket) => !status || ticket.status === status);
+    return { tickets, unfinishedCount: unfinishedTickets.length };
+  }, [foundTickets, status, priority, isMine, memberId]);
 }

@@ -1,6 +1,7 @@
+import { createSearchIndex } from '@/services/search/searchIndex';
 import { EMPTY_CHUNKS, mergeRecords } from '@/services/sync/chunks';
 
-import { compareRelevance, searchRecords } from './searchRecords';
+import { compareRelevance, listResultEntries } from './searchResults';
 
 const roomId = 'room-001';
 const chunks = mergeRecords(EMPTY_CHUNKS, {
@@ -25,8 +26,11 @@ const chunks = mergeRecords(EMPTY_CHUNKS, {
   ],
 });
 
+const searchIndex = createSearchIndex(listResultEntries);
+
 function listResults(query, searchedChunks = chunks) {
-  return searchRecords(searchedChunks, query)
+  return searchIndex
+    .findItems(searchedChunks, query)
     .sort(compareRelevance)
     .map(({ text }) => text);
 }
