@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { HeaderExtension } from '@/components/layout/ScreenHeader';
 import { FLASH_LIST_PROPS } from '@/components/RecordList';
-import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsListExpanded } from '@/hooks/useIsListExpanded';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -14,7 +13,7 @@ import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { buildGridRows, getColumnCount, type GridRow } from './gridRows';
-import { RoomTile } from './RoomTile';
+import { EmptyTile, RoomTile } from './RoomTile';
 
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -30,8 +29,7 @@ export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[];
 
   function renderRow({ item: row, index }: { item: GridRow; index: number }) {
     return (
-      <Row
-        align="stretch"
+      <View
         style={[
           styles.row,
           hasWrappedFloors && row.isFirstOfFloor && styles.floorStart,
@@ -42,12 +40,11 @@ export function FloorGrid({ rooms, children }: { rooms: CachedRecord<'rooms'>[];
         <Text variant="badge" color="muted" maxFontSizeMultiplier={1} style={styles.floor}>
           {row.isFirstOfFloor && t('rooms.floorShort', { floor: row.floor })}
         </Text>
-        {Array.from({ length: columnCount }, (_value, columnIndex) => (
-          <Column key={columnIndex} isFlexible>
-            {row.rooms[columnIndex] && <RoomTile room={row.rooms[columnIndex]} />}
-          </Column>
-        ))}
-      </Row>
+        {Array.from({ length: columnCount }, (_value, columnIndex) => {
+          const room = row.rooms[columnIndex];
+          return room ? <RoomTile key={columnIndex} room={room} /> : <EmptyTile key={columnIndex} />;
+        })}
+      </View>
     );
   }
 
@@ -72,6 +69,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   content: { paddingBottom: spacing.xxl + spacing.lg },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
   row: {
+    flexDirection: 'row',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: 3,

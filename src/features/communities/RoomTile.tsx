@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -30,7 +30,12 @@ export function RoomTile({ room }: { room: CachedRecord<'rooms'> }) {
   );
 }
 
+/** Keeps the width of the other tiles in a row that is not full. */
+export function EmptyTile() {
+  return <View style={styles.tile} />;
+}
+
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: spacing.sm, paddingRight: spacing.xs, borderRadius: radius.tile },
+  tile: { flex: 1, padding: spacing.sm, paddingRight: spacing.xs, borderRadius: radius.tile },
   caption: { fontSize: 11 },
 });

@@ -22,7 +22,7 @@ function getChunkIndex(partitionId: string): number {
   return Number.parseInt(partitionId.slice(-CHUNK_INDEX_HEX_DIGITS), 16);
 }
 
-function getChunk(chunks: Chunks, partitionId: string): Chunk {
+export function getChunk(chunks: Chunks, partitionId: string): Chunk {
   return chunks[getChunkIndex(partitionId)] ?? EMPTY_CHUNK;
 }
 
