@@ -1,10 +1,11 @@
 import type { TableName } from '@lintel/domain';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/redux/hooks';
 import { areListsEqual, selectChunks, selectCommunityFilter, selectRecord, selectTable } from '@/redux/selectors';
-import { type CachedRecord, type Chunks, listRoomRecords } from '@/services/sync/chunks';
+import { type CachedRecord, listRoomRecords } from '@/services/sync/chunks';
+
+import { useFocusedSelector } from './useFocusedSelector';
 
 export type CommunityTableName = Exclude<TableName, 'members' | 'communities'>;
 
@@ -23,19 +24,8 @@ export function useRoomRecords<Table extends TableName>(
   return useAppSelector((state) => (roomId ? listRoomRecords(selectChunks(state), table, roomId) : []), areListsEqual);
 }
 
-function ignoreChanges(): boolean {
-  return true;
-}
-
-/** A screen that is not focused keeps its last records, so that an edit does not recompute every open list. */
 export function useTable<Table extends TableName>(table: Table): CachedRecord<Table>[] {
-  const isFocused = useIsFocused();
-  return useAppSelector((state) => selectTable(state, table), isFocused ? areListsEqual : ignoreChanges);
-}
-
-/** All records. As with `useTable`, a screen that is not focused keeps its last ones. */
-export function useChunks(): Chunks {
-  return useAppSelector(selectChunks, useIsFocused() ? Object.is : ignoreChanges);
+  return useFocusedSelector((state) => selectTable(state, table), areListsEqual);
 }
 
 /** Those of `records` that are in the community that the selector shows. */

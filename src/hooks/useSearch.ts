@@ -1,13 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { selectChunks } from '@/redux/selectors';
 import { createSearchIndex, type ListSearchEntries } from '@/services/search/searchIndex';
 import type { CachedRecord } from '@/services/sync/chunks';
 
-import { type CommunityTableName, useChunks, useCommunityRecords, useTable } from './useRecords';
+import { useFocusedSelector } from './useFocusedSelector';
+import { type CommunityTableName, useCommunityRecords, useTable } from './useRecords';
 
 /** The items that match `query`, or null when it is blank. The index is built while the app is idle. */
 export function useSearch<Item>(listEntries: ListSearchEntries<Item>, query: string): Item[] | null {
-  const chunks = useChunks();
+  const chunks = useFocusedSelector(selectChunks);
   const [{ segmentGetters, findItems }] = useState(() => createSearchIndex(listEntries));
 
   useEffect(() => {

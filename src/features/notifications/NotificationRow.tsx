@@ -7,7 +7,7 @@ import { RowContainer } from '@/components/ListRow';
 import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -21,7 +21,7 @@ const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone
 
 export function NotificationRow({ notification, onPress }: { notification: InboxNotification; onPress: () => void }) {
   const t = useTranslate();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const { kind, roomId, ticketId, memberId, createdAt, readAt } = notification;
   const location = useRoomLocation(roomId);
   const ticket = useRoomRecords('repairTickets', roomId).find(({ id }) => id === ticketId);

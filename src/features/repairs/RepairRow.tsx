@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -15,7 +15,7 @@ import { RepairStatusBadge } from './RepairStatusBadge';
 /** A ticket among rows of other kinds, as on Home. */
 export function RepairRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
   const t = useTranslate();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const location = useRoomLocation(ticket.roomId);
   return (
     <ListRow

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { InfoRow } from '@/components/InfoRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -22,7 +22,7 @@ import { useMemberName } from './useMemberName';
 const COLLAPSED_ROW_COUNT = 4;
 
 function HistoryRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const assigneeName = useMemberName(ticket.assigneeId);
   const costOrAssignee = ticket.cost === null ? assigneeName : formatMoney(ticket.cost);
   return (

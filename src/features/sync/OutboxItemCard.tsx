@@ -8,7 +8,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -43,7 +43,7 @@ function ResolutionButtons({ item, onDiscard }: OutboxItemCardProps) {
 
 export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps) {
   const t = useTranslate();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const location = useRoomLocation(item.subject.roomId);
   const { rejection } = item;
   const explanations = rejection

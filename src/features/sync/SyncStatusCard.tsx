@@ -2,7 +2,7 @@ import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
@@ -10,7 +10,7 @@ import { useSyncSummary } from './useSyncSummary';
 
 export function SyncStatusCard() {
   const t = useTranslate();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const { label, icon, tone } = useSyncSummary();
   const { lastSyncedAt, hasCacheWriteFailed } = useAppSelector((state) => state.syncStatus);
   const unreadableCount = useAppSelector((state) => state.replica.unreadableItemCount);

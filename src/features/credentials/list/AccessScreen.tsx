@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
@@ -28,7 +29,7 @@ export function AccessScreen() {
   const { credentials, problemCount } = useMatchingCredentials(criteria);
   const communityCount = useAppSelector((state) => selectCommunities(state).length);
   const isOneCommunity = useAppSelector(selectCommunityFilter) !== null || communityCount === 1;
-  const now = useAppSelector(selectNow);
+  const now = useFocusedSelector(selectNow);
   const compareCredentials = useMemo(() => createCredentialComparator(now), [now]);
   const title = useIsNarrow() ? t('common.tabs.access') : t('credentials.title');
   const issueMenu = useIssueMenu();

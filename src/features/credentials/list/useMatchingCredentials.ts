@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useFilteredTable } from '@/hooks/useRecords';
 import { useSearchedTable } from '@/hooks/useSearch';
-import { useAppSelector } from '@/redux/hooks';
 import { selectNow } from '@/redux/selectors';
 import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
@@ -21,7 +21,7 @@ function listCredentialEntries(chunk: Chunk) {
 export function useMatchingCredentials({ status, type, query }: AccessCriteria) {
   const allCredentials = useFilteredTable('credentials');
   const foundCredentials = useSearchedTable('credentials', listCredentialEntries, query);
-  const now = useAppSelector(selectNow);
+  const now = useFocusedSelector(selectNow);
 
   const credentials = useMemo(() => {
     if (status === 'all' && type === null) return foundCredentials;

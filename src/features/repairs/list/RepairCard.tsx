@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -20,7 +20,7 @@ import { useMemberName } from '../useMemberName';
 export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
   const t = useTranslate();
   const styles = useStyles();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const location = useRoomLocation(ticket.roomId);
   const assigneeName = useMemberName(ticket.assigneeId);
 
