@@ -15,7 +15,9 @@ export function useSearch<Item>(listEntries: ListSearchEntries<Item>, query: str
   useEffect(() => {
     const pendingGetters = [...segmentGetters];
     let callbackId = requestIdleCallback(function buildSegments(deadline) {
-      while (pendingGetters.length > 0 && deadline.timeRemaining() > 0) pendingGetters.pop()?.(chunks);
+      do {
+        pendingGetters.pop()?.(chunks);
+      } while (pendingGetters.length > 0 && deadline.timeRemaining() > 0);
       if (pendingGetters.length > 0) callbackId = requestIdleCallback(buildSegments);
     });
     return () => cancelIdleCallback(callbackId);
