@@ -28,7 +28,7 @@ export function EmptyState({ icon, tone = 'info', title, message, children }: Em
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text variant="small" color="muted" align="center">
+        <Text variant="small" color="muted" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -44,4 +44,7 @@ export function NoResults() {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  message: { maxWidth: 280, alignSelf: 'center' },
+});

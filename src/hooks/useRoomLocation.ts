@@ -26,3 +26,8 @@ export function formatRoomLabel({ room, building }: RoomLocation): string {
 export function formatRoomAddress(location: RoomLocation): string {
   return `${location.community.name} · ${formatRoomLabel(location)}`;
 }
+
+/** For a list row. The community comes last, so that truncating a long name never hides the room number. */
+export function formatRoomLine(location: RoomLocation): string {
+  return `${formatRoomLabel(location)} · ${location.community.name}`;
+}

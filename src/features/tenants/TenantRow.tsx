@@ -8,7 +8,7 @@ import { QueuedBadge } from '@/components/QueuedBadge';
 import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
-import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
@@ -42,16 +42,15 @@ export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
   return (
     <RowContainer onPress={() => router.push(`/tenant/${tenancy.id}`)}>
       <Avatar name={tenant.name} tone={TENANCY_TONES[group]} />
-      <Column isFlexible>
+      <Column isFlexible style={styles.text}>
         <Row gap="sm" style={styles.nameLine}>
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
             {tenant.name}
           </Text>
           {renderBadge()}
         </Row>
-        <Text variant="small" numberOfLines={1}>
-          {formatRoomLabel(location)}
-          <Text variant="small" color="muted">{` · ${location.community.name}`}</Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {formatRoomLine(location)}
         </Text>
         <Text variant="caption" color="muted">
           {isPhoneShown && tenant.phone ? formatPhone(tenant.phone) : leaseEndText}
@@ -61,4 +60,4 @@ export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ nameLine: { minHeight: 26 }, name: { flex: 1 } });
+const styles = StyleSheet.create({ text: { gap: 2 }, nameLine: { minHeight: 25 }, name: { flex: 1 } });

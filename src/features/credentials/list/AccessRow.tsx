@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { RowContainer } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatRoomAddress, formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { formatRoomLabel, formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, radius, spacing } from '@/theme';
@@ -46,7 +46,7 @@ export function AccessRow({ credential, scope }: AccessRowProps) {
   const styles = useStyles();
   const location = useRoomLocation(credential.roomId);
   const { typeName, period, problem, explanation, mainAction } = useCredentialDescription(credential);
-  const formatLocation = scope === 'organisation' ? formatRoomAddress : formatRoomLabel;
+  const formatLocation = scope === 'organisation' ? formatRoomLine : formatRoomLabel;
   return (
     <>
       <RowContainer onPress={() => router.push(getCredentialRoute(credential.id))}>

@@ -4,10 +4,9 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useRecord } from '@/hooks/useRecords';
-import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { formatTicketLocation } from '../formatTicketLocation';
 import { hasNextStep, NextStepButton } from './NextStepButton';
 import { RepairFacts } from './RepairFacts';
 import { RepairMenu } from './RepairMenu';
@@ -26,7 +25,7 @@ export function RepairScreen() {
   return (
     <DetailScreen
       title={t(`repairs.category.${ticket.category}`)}
-      subtitle={formatTicketLocation(location)}
+      subtitle={formatRoomAddress(location)}
       trailing={<RepairMenu ticket={ticket} />}
       actions={hasNextStep(ticket) && <NextStepButton ticket={ticket} />}
     >

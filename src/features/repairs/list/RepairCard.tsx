@@ -7,12 +7,11 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAgeFormatter } from '@/hooks/useAgeFormatter';
-import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
-import { formatTicketLocation } from '../formatTicketLocation';
 import { CATEGORY_APPEARANCES, needsUrgentWork } from '../repairAppearance';
 import { RepairStatusBadge } from '../RepairStatusBadge';
 import { useMemberName } from '../useMemberName';
@@ -39,7 +38,7 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
             <RepairStatusBadge ticket={ticket} />
           </Row>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {location && formatTicketLocation(location)}
+            {location && formatRoomLine(location)}
           </Text>
         </Column>
       </Row>
