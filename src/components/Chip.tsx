@@ -1,11 +1,33 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { createContext, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStylesHook, radius, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const CenterChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
+
+/** Inside a `ChipScroller`, scrolls the chip into view when it is selected. Returns its `onLayout` handler. */
+function useScrollIntoView(isSelected: boolean): (event: LayoutChangeEvent) => void {
+  const centerChip = use(CenterChipContext);
+  const layoutRef = useRef<LayoutRectangle>(null);
+  useEffect(() => {
+    if (isSelected && layoutRef.current) centerChip?.(layoutRef.current);
+  }, [isSelected, centerChip]);
+  return ({ nativeEvent: { layout } }) => {
+    if (isSelected && !layoutRef.current) centerChip?.(layout);
+    layoutRef.current = layout;
+  };
+}
 
 interface ChipProps {
   label: string;
@@ -20,10 +42,11 @@ interface ChipProps {
 export function Chip({ label, isSelected, onPress, trailingIcon, role = 'radio' }: ChipProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const onLayout = useScrollIntoView(isSelected);
   const color = isSelected ? 'onPrimary' : 'text';
   const accessibility = trailingIcon ? ({ role: 'button' } as const) : ({ role, 'aria-checked': isSelected } as const);
   return (
-    <Pressable {...accessibility} aria-label={label} onPress={onPress} style={styles.touchTarget}>
+    <Pressable {...accessibility} aria-label={label} onPress={onPress} onLayout={onLayout} style={styles.touchTarget}>
       {({ pressed }) => (
         <View
           style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected, pressed && styles.pressed]}
@@ -41,15 +64,23 @@ export function Chip({ label, isSelected, onPress, trailingIcon, role = 'radio' 
 /** A line of chips that scrolls to the edges of a parent with the standard gutter. */
 export function ChipScroller({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const centerChip = useCallback(
+    ({ x, width }: LayoutRectangle) =>
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, x + (width - windowWidth) / 2) }),
+    [windowWidth],
+  );
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      <CenterChipContext value={centerChip}>{children}</CenterChipContext>
     </ScrollView>
   );
 }

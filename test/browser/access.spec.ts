@@ -229,3 +229,9 @@ test('staff see a passcode without its actions', async ({ app, staff, t }) => {
   await app.checkScreen('credential-staff');
   await expect(app.findControl('button', t('access.actions.revoke'))).toBeHidden();
 });
+
+test('a selected filter is scrolled into view', async ({ app, manager, page, t }) => {
+  await app.open(manager, '/access?filter=revoked');
+
+  await expect(page.getByRole('radio', { name: t('access.filters.revoked') })).toBeInViewport({ ratio: 0.99 });
+});
