@@ -19,5 +19,6 @@ export * from './permissions';
 export * from './properties';
 export * from './records';
 export * from './repairs';
+export * from './splitIntoBatches';
 export * from './staff';
 export * from './tenancies';

@@ -1,7 +1,12 @@
+import { splitIntoBatches } from '@lintel/domain';
+
 import type { KeyValueStorage } from '../device/storageServices';
 import { STORAGE_KEYS } from '../storageKeys';
 import { type Cache, EMPTY_CACHE } from './cache';
 import { type Chunk, EMPTY_CHUNK, EMPTY_CHUNKS } from './chunks';
+
+/** One call for a large cache would hold all of its JSON in memory at once, on both sides of the native bridge. */
+const CHUNKS_PER_CALL = 256;
 
 interface Manifest extends Omit<Cache, 'chunks'> {
   chunkIndexes: number[];
@@ -33,9 +38,11 @@ export function createCacheStorage(storage: KeyValueStorage, memberId: string) {
     if (manifestJson === null) return EMPTY_CACHE;
     const { chunkIndexes, ...fields } = JSON.parse(manifestJson) as Manifest;
     const chunks = [...EMPTY_CHUNKS];
-    for (const [key, chunkJson] of await storage.multiGet(chunkIndexes.map((index) => `${keyPrefix}${index}`))) {
-      if (chunkJson === null) throw new Error(`cache chunk ${key} is missing`);
-      chunks[Number(key.slice(keyPrefix.length))] = JSON.parse(chunkJson) as Chunk;
+    for (const indexes of splitIntoBatches(chunkIndexes, CHUNKS_PER_CALL)) {
+      for (const [key, chunkJson] of await storage.multiGet(indexes.map((index) => `${keyPrefix}${index}`))) {
+        if (chunkJson === null) throw new Error(`cache chunk ${key} is missing`);
+        chunks[Number(key.slice(keyPrefix.length))] = JSON.parse(chunkJson) as Chunk;
+      }
     }
     return { ...fields, chunks: Object.freeze(chunks) };
   }
@@ -43,8 +50,8 @@ export function createCacheStorage(storage: KeyValueStorage, memberId: string) {
   async function writeCache({ chunks, ...fields }: Cache): Promise<void> {
     const chunkIndexes = [...chunks.keys()].filter((index) => chunks[index] !== EMPTY_CHUNK);
     const changedIndexes = chunkIndexes.filter((index) => chunks[index] !== savedCache.chunks[index]);
-    if (changedIndexes.length > 0) {
-      await storage.multiSet(changedIndexes.map((index) => [`${keyPrefix}${index}`, JSON.stringify(chunks[index])]));
+    for (const indexes of splitIntoBatches(changedIndexes, CHUNKS_PER_CALL)) {
+      await storage.multiSet(indexes.map((index) => [`${keyPrefix}${index}`, JSON.stringify(chunks[index])]));
     }
     // The cursor is written last: after a crash, the older cursor pulls the same changes again.
     await storage.setItem(manifestKey, JSON.stringify({ ...fields, chunkIndexes } satisfies Manifest));
