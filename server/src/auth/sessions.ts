@@ -1,10 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { addSeconds, type Member, type Membership, type SessionResponse } from '@lintel/domain';
-import { sql } from 'kysely';
+import { addSeconds, type Member, type Membership, type SessionResponse, type Timestamp } from '@lintel/domain';
 
 import { SECONDS_PER_DAY } from '../clock';
 import type { Database } from '../database/connectDatabase';
+import { executeSql } from '../database/executeSql';
 import type { Dependencies } from '../dependencies';
 import { getAccount, type User } from './accounts';
 
@@ -44,22 +44,17 @@ export async function createSession(
 export async function findSession({ database, clock }: Dependencies, token: string): Promise<Session | null> {
   const tokenHash = hash('sha256', token);
   const now = clock.getNow();
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'users.id',
-      'address',
-      'expiresAt',
-      sql<Member | null>`(
-        select json_build_object('id', id, 'orgId', org_id, 'userId', user_id, 'displayName', display_name,
-          'role', role, 'communityIds', community_ids, 'active', active)
-        from members where org_id = sessions.org_id and id = sessions.member_id
-      )`.as('member'),
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  const [row] = await executeSql<User & { expiresAt: Timestamp; member: Member | null }>(
+    database,
+    `select users.id, address, expires_at, (
+       select json_build_object('id', id, 'orgId', org_id, 'userId', user_id, 'displayName', display_name,
+         'role', role, 'communityIds', community_ids, 'active', active)
+       from members where org_id = sessions.org_id and id = sessions.member_id
+     ) as member
+     from sessions join users on users.id = sessions.user_id
+     where token_hash = $1 and expires_at > $2`,
+    [tokenHash, now],
+  );
   if (!row) return null;
 
   // Extending at most once a day keeps most requests free of writes.

@@ -10,12 +10,12 @@ import {
 } from '@lintel/domain';
 
 import type { Dependencies } from '../dependencies';
-import { toErrorResponse } from '../http/sendError';
 import { reloadActiveMember } from '../records/activeMember';
 import { changeOrganisation, type OrganisationChange } from '../records/changeOrganisation';
 import { createSqlRecordReader } from '../records/createSqlRecordReader';
 import { writeAuditEvent } from '../records/writeAuditEvent';
 import { writeChanges } from '../records/writeChanges';
+import { storeFirstOutcome } from './storeFirstOutcome';
 
 interface AppliedItem {
   result: Record<string, number>;
@@ -51,31 +51,20 @@ export async function applyOutboxItem(
   item: OutboxRequest,
 ): Promise<AppliedItem> {
   const appliedItem = await changeOrganisation(database, sender.orgId, async (change) => {
-    const { transaction, orgId, version } = change;
+    const { transaction } = change;
     const { member } = await reloadActiveMember(transaction, sender);
-    const key = { orgId, memberId: member.id, id: item.id };
-
-    const firstOutcome = await transaction
-      .selectFrom('outboxOutcomes')
-      .select(['result', 'error'])
-      .where('orgId', '=', orgId)
-      .where('memberId', '=', member.id)
-      .where('id', '=', item.id)
-      .executeTakeFirst();
-    if (firstOutcome?.error) return restoreError(firstOutcome.error);
-    if (firstOutcome?.result) return { result: firstOutcome.result, changes: {} };
-
     const now = clock.getNow();
     const outcome = await runOperation(change, member, item, now);
-    const insertOutcome = transaction.insertInto('outboxOutcomes');
-    if (outcome instanceof DomainError) {
-      await insertOutcome.values({ ...key, version, error: toErrorResponse(outcome) }).execute();
-      return outcome;
-    }
+
+    // The insert doubles as the replay check, so it must precede every other write.
+    const firstOutcome = await storeFirstOutcome(change, { memberId: member.id, itemId: item.id }, outcome);
+    if (firstOutcome?.error) return restoreError(firstOutcome.error);
+    if (firstOutcome?.result) return { result: firstOutcome.result, changes: {} };
+    if (outcome instanceof DomainError) return outcome;
+
     const { subject, result = {}, ...changes } = outcome;
     await writeChanges(change, secrets, member, changes);
     await writeAuditEvent(transaction, member, item.op, subject, now);
-    await insertOutcome.values({ ...key, version, result }).execute();
     return { result, changes };
   });
   if (appliedItem instanceof DomainError) throw appliedItem;

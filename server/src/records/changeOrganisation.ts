@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-
 import type { Database } from '../database/connectDatabase';
+import { executeSql } from '../database/executeSql';
 
 /** A transaction that holds the lock on one organisation's row. */
 export interface OrganisationChange {
@@ -16,13 +15,13 @@ export interface OrganisationChange {
  * visible in order and a sync cursor cannot skip a row.
  */
 export async function lockOrganisation(transaction: Database, orgId: string): Promise<OrganisationChange> {
-  const { timeZone, version } = await transaction
-    .updateTable('organisations')
-    .set({ version: sql`version + 1` })
-    .where('id', '=', orgId)
-    .returning(['timeZone', 'version'])
-    .executeTakeFirstOrThrow();
-  return { transaction, orgId, timeZone, version };
+  const [organisation] = await executeSql<{ timeZone: string; version: number }>(
+    transaction,
+    'update organisations set version = version + 1 where id = $1 returning time_zone, version',
+    [orgId],
+  );
+  if (!organisation) throw new Error(`organisation ${orgId} does not exist`);
+  return { transaction, orgId, ...organisation };
 }
 
 /** Every write that a phone can see goes through this function. */

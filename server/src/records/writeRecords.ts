@@ -1,6 +1,7 @@
 import { type AnyRecord, DomainError, type RecordChanges, TABLE_NAMES, type TableName } from '@lintel/domain';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 
+import { executeSql } from '../database/executeSql';
 import type { Tables } from '../database/tables';
 import type { OrganisationChange } from './changeOrganisation';
 import { RECORD_COLUMNS } from './recordColumns';
@@ -9,6 +10,8 @@ import { splitIntoBatches } from './splitIntoBatches';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_STATEMENT = 1000;
+
+type RecordWrites = Pick<RecordChanges, 'created' | 'updated'>;
 
 /** Values for the columns that are in no record, by table and record id. */
 type SecretValues = { [Table in TableName]?: Map<string, Partial<Tables[Table]>> };
@@ -40,21 +43,65 @@ const INSERT_STATEMENTS = mapTables((table) => {
   };
 });
 
-function buildInsertQuery(table: TableName, rows: Record<string, unknown>[], onConflict: 'ignore' | 'update') {
-  const { columns, insertClause, conflictActions } = INSERT_STATEMENTS[table];
+interface Insertion {
+  table: TableName;
+  onConflict: 'ignore' | 'update';
+  records: AnyRecord[];
+}
+
+/** Groups the records into statements of at most ROWS_PER_STATEMENT rows, with parent tables first. */
+function* planStatements({ created = {}, updated = {} }: RecordWrites): Generator<Insertion[]> {
+  const insertions = TABLE_NAMES.flatMap((table): Insertion[] => [
+    { table, onConflict: 'update', records: updated[table] ?? [] },
+    { table, onConflict: 'ignore', records: created[table] ?? [] },
+  ]).filter(({ records }) => records.length > 0);
+  const rowCount = insertions.reduce((sum, { records }) => sum + records.length, 0);
+  if (rowCount === 0) return;
+  if (rowCount <= ROWS_PER_STATEMENT) {
+    yield insertions;
+    return;
+  }
+  for (const insertion of insertions) {
+    for (const records of splitIntoBatches(insertion.records, ROWS_PER_STATEMENT)) yield [{ ...insertion, records }];
+  }
+}
+
+/**
+ * Runs `insertions` as one statement. PostgreSQL runs its parts in any order and then checks the foreign
+ * keys, so a unique value that one part frees, such as a room number, is not available to another.
+ */
+async function insertRecords(
+  { transaction, orgId, version }: OrganisationChange,
+  insertions: Insertion[],
+  secretValues: SecretValues,
+): Promise<void> {
   const parameters: unknown[] = [];
-  const tuples = rows.map((row) => {
-    const placeholders = columns.map((column) => {
+
+  function buildTuple(table: TableName, record: AnyRecord): string {
+    const row: Record<string, unknown> = { ...record, ...secretValues[table]?.get(record.id), orgId, version };
+    const placeholders = INSERT_STATEMENTS[table].columns.map((column) => {
       // pg would encode the array as a PostgreSQL array, but the column is jsonb.
       parameters.push(column === 'previousTerms' ? JSON.stringify(row[column]) : row[column]);
       return `$${parameters.length}`;
     });
     return `(${placeholders.join(', ')})`;
+  }
+
+  const parts = insertions.map(({ table, onConflict, records }, index) => {
+    const { insertClause, conflictActions } = INSERT_STATEMENTS[table];
+    const tuples = records.map((record) => buildTuple(table, record));
+    return `written_${index} as (${insertClause} values ${tuples.join(', ')}
+      on conflict (org_id, id) ${conflictActions[onConflict]} returning id)`;
   });
-  return CompiledQuery.raw(
-    `${insertClause} values ${tuples.join(', ')} on conflict (org_id, id) ${conflictActions[onConflict]}`,
-    parameters,
+  const conflictChecks = insertions.map(
+    ({ table, records }, index) =>
+      `select '${table}' as table_name from written_${index} having count(*) < ${records.length}`,
   );
+  const text = `with ${parts.join(', ')} ${conflictChecks.join(' union all ')}`;
+  const [conflict] = await executeSql<{ tableName: TableName }>(transaction, text, parameters);
+  if (conflict) {
+    throw new DomainError('id_already_exists', `an id in the payload already exists in ${conflict.tableName}`);
+  }
 }
 
 async function deleteUnreferencedFacePhotos({ transaction, orgId }: OrganisationChange): Promise<void> {
@@ -68,24 +115,9 @@ async function deleteUnreferencedFacePhotos({ transaction, orgId }: Organisation
 /** Writes the records with the change's version. A created record must have an unused id. */
 export async function writeRecords(
   change: OrganisationChange,
-  { created = {}, updated = {} }: Pick<RecordChanges, 'created' | 'updated'>,
+  writes: RecordWrites,
   secretValues: SecretValues = {},
 ): Promise<void> {
-  const { transaction, orgId, version } = change;
-
-  async function insertRecords(table: TableName, records: AnyRecord[], onConflict: 'ignore' | 'update') {
-    for (const batch of splitIntoBatches(records, ROWS_PER_STATEMENT)) {
-      const rows = batch.map((record) => ({ ...record, ...secretValues[table]?.get(record.id), orgId, version }));
-      const { numAffectedRows } = await transaction.executeQuery(buildInsertQuery(table, rows, onConflict));
-      if (Number(numAffectedRows) < rows.length) {
-        throw new DomainError('id_already_exists', `an id in the payload already exists in ${table}`);
-      }
-    }
-  }
-
-  for (const table of TABLE_NAMES) {
-    await insertRecords(table, updated[table] ?? [], 'update');
-    await insertRecords(table, created[table] ?? [], 'ignore');
-  }
-  if (updated.credentials?.some(({ type }) => type === 'face')) await deleteUnreferencedFacePhotos(change);
+  for (const insertions of planStatements(writes)) await insertRecords(change, insertions, secretValues);
+  if (writes.updated?.credentials?.some(({ type }) => type === 'face')) await deleteUnreferencedFacePhotos(change);
 }
