@@ -5,13 +5,14 @@ import type { Dependencies } from '../dependencies';
 import type { ClaimedCredential } from './claimDueCredentials';
 import { getCredentialAddress, isSameAddress } from './doorAddress';
 import type { DoorAddress, DoorRequest } from './DoorGateway';
-import { deleteRefusedGrant, deleteRevokedGrants, deleteSupersededGrants, insertGrant } from './doorGrants';
+import { deleteRefusedGrant, deleteRevokedGrants, deleteSupersededGrants, type InsertGrant } from './doorGrants';
 import { sendCredential } from './sendCredential';
 import { waitForVerdict } from './waitForVerdict';
 
 interface SyncAttempt {
   dependencies: Dependencies;
   logger: FastifyBaseLogger;
+  insertGrant: InsertGrant;
   credential: ClaimedCredential;
   doorsWithExcessAccess: DoorAddress[];
 }
@@ -20,10 +21,10 @@ function buildRequest({ id, revision }: ClaimedCredential, address: DoorAddress)
   return { address, credentialId: id, revision };
 }
 
-async function issueAtDoor({ dependencies, logger, credential }: SyncAttempt, address: DoorAddress) {
+async function issueAtDoor({ dependencies, logger, insertGrant, credential }: SyncAttempt, address: DoorAddress) {
   const { database } = dependencies;
   const request = buildRequest(credential, address);
-  const grantId = await insertGrant(database, request, credential);
+  const grantId = await insertGrant({ ...request, validFrom: credential.validFrom, validTo: credential.validTo });
   const result = await waitForVerdict(sendCredential(dependencies, credential, request), logger);
   if (result.status === 'refused') await deleteRefusedGrant(database, request, grantId);
   if (result.status === 'confirmed') await deleteSupersededGrants(database, request);

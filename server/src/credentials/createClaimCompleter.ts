@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '../database/connectDatabase';
-import { changeOrganisation } from '../records/changeOrganisation';
+import { changeOrganisation, type OrganisationChange } from '../records/changeOrganisation';
 import { type ClaimedCredential, releaseClaims } from './claimDueCredentials';
 import { applyTransitions, type Transition } from './transitionCredential';
 
@@ -10,15 +10,10 @@ interface Completion {
   transition: Transition;
 }
 
-function storeCompletions(database: Database, orgId: string, completions: Completion[]): Promise<void> {
-  return changeOrganisation(database, orgId, async (change) => {
-    await applyTransitions(change, new Map(completions.map(({ claim, transition }) => [claim.id, transition])));
-    await releaseClaims(
-      change.transaction,
-      orgId,
-      completions.map(({ claim }) => claim),
-    );
-  });
+async function storeCompletions(change: OrganisationChange, completions: Completion[]): Promise<void> {
+  await applyTransitions(change, new Map(completions.map(({ claim, transition }) => [claim.id, transition])));
+  const claims = completions.map(({ claim }) => claim);
+  await releaseClaims(change.transaction, change.orgId, claims);
 }
 
 /**
@@ -34,7 +29,9 @@ export function createClaimCompleter(database: Database): (completion: Completio
     queuesByOrgId.set(orgId, queue);
     queue.completions.push(completion);
     return queue.mutex.runExclusive(async () => {
-      if (queue.completions.length > 0) await storeCompletions(database, orgId, queue.completions.splice(0));
+      if (queue.completions.length === 0) return;
+      // The queue is emptied only once the lock is held, so that replies that arrive until then are included.
+      await changeOrganisation(database, orgId, (change) => storeCompletions(change, queue.completions.splice(0)));
     });
   };
 }

@@ -1,6 +1,7 @@
 // door_grants has a row for each issue call that a door may have applied. The credential row cannot
 // tell that, because its address and validity can change after a call whose reply was lost.
 import type { Timestamp, Validity } from '@lintel/domain';
+import DataLoader from 'dataloader';
 
 import type { Database } from '../database/connectDatabase';
 import type { ClaimedCredential } from './claimDueCredentials';
@@ -8,6 +9,12 @@ import type { DoorAddress, DoorRequest } from './DoorGateway';
 
 /** Every grant of this revision has the credential's present address and validity, and supersedes no other. */
 const FIRST_REVISION = 1;
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const GRANTS_PER_STATEMENT = 1000;
+
+type IssueRequest = DoorRequest & Validity;
+/** Must precede the call, so that the row survives a process that dies during it. Returns the row's id. */
+export type InsertGrant = (request: IssueRequest) => Promise<number>;
 
 function buildGrantDeletion(database: Database, { address: { orgId, siteId, gatewayId }, credentialId }: DoorRequest) {
   return database
@@ -15,18 +22,38 @@ function buildGrantDeletion(database: Database, { address: { orgId, siteId, gate
     .where((expression) => expression.and({ orgId, credentialId, siteId, gatewayId }));
 }
 
-/** Must precede the call, so that the row survives a process that dies during it. Returns the row's id. */
-export async function insertGrant(
-  database: Database,
-  { address: { orgId, siteId, gatewayId }, credentialId, revision }: DoorRequest,
-  { validFrom, validTo }: Validity,
-): Promise<number> {
-  const { id } = await database
+/** Returns the rows' ids in the order of `requests`, which must be for different credentials. */
+async function insertGrants(database: Database, requests: readonly IssueRequest[]): Promise<(number | Error)[]> {
+  const grants = requests.map(
+    ({ address: { orgId, siteId, gatewayId }, credentialId, revision, validFrom, validTo }) => ({
+      orgId,
+      credentialId,
+      revision,
+      siteId,
+      gatewayId,
+      validFrom,
+      validTo,
+    }),
+  );
+  const rows = await database
     .insertInto('doorGrants')
-    .values({ orgId, credentialId, revision, siteId, gatewayId, validFrom, validTo })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+    .values(grants)
+    .returning(['orgId', 'credentialId', 'id'])
+    .execute();
+  const idsByKey = new Map(rows.map(({ orgId, credentialId, id }) => [`${orgId} ${credentialId}`, id]));
+  return grants.map(
+    ({ orgId, credentialId }) =>
+      idsByKey.get(`${orgId} ${credentialId}`) ?? new Error(`no grant was returned for credential ${credentialId}`),
+  );
+}
+
+/** For one run of the worker. Grants that are requested in the same tick share a statement. */
+export function createGrantInserter(database: Database): InsertGrant {
+  const loader = new DataLoader((requests: readonly IssueRequest[]) => insertGrants(database, requests), {
+    cache: false,
+    maxBatchSize: GRANTS_PER_STATEMENT,
+  });
+  return (request) => loader.load(request);
 }
 
 export async function deleteRefusedGrant(database: Database, request: DoorRequest, grantId: number): Promise<void> {

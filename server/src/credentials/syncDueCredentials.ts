@@ -6,12 +6,13 @@ import { describeError } from '../http/sendError';
 import { callDoors } from './callDoors';
 import { claimDueCredentials, type ClaimedCredential } from './claimDueCredentials';
 import { createClaimCompleter } from './createClaimCompleter';
-import { listDoorsWithExcessAccess } from './doorGrants';
+import { createGrantInserter, type InsertGrant, listDoorsWithExcessAccess } from './doorGrants';
 import type { Transition } from './transitionCredential';
 
 /** Makes the door calls that `claim` is due for, and returns the transition that applies their result. */
 async function syncCredential(
   dependencies: Dependencies,
+  insertGrant: InsertGrant,
   claim: ClaimedCredential,
   logger: FastifyBaseLogger,
 ): Promise<Transition> {
@@ -20,7 +21,7 @@ async function syncCredential(
 
   const doorsWithExcessAccess = await listDoorsWithExcessAccess(database, claim, clock.getNow());
   // The calls run outside any transaction, so a slow door holds no lock and no connection.
-  const result = await callDoors({ dependencies, logger, credential: claim, doorsWithExcessAccess });
+  const result = await callDoors({ dependencies, logger, insertGrant, credential: claim, doorsWithExcessAccess });
   return (credential) => {
     const now = clock.getNow();
     const nextCredential = applyDoorResult(credential, claim.revision, result, now);
@@ -35,12 +36,13 @@ async function syncCredential(
 /** One run of the credential sync worker. The credential rows are its queue. */
 export async function syncDueCredentials(dependencies: Dependencies, logger: FastifyBaseLogger): Promise<void> {
   const claims = await claimDueCredentials(dependencies.database, dependencies.clock.getNow());
+  const insertGrant = createGrantInserter(dependencies.database);
   const completeClaim = createClaimCompleter(dependencies.database);
 
   async function processClaim(claim: ClaimedCredential) {
     const claimLogger = logger.child({ credentialId: claim.id });
     try {
-      await completeClaim({ claim, transition: await syncCredential(dependencies, claim, claimLogger) });
+      await completeClaim({ claim, transition: await syncCredential(dependencies, insertGrant, claim, claimLogger) });
     } catch (error) {
       // The claim expires by itself, and the call is then repeated.
       claimLogger.error({ error: describeError(error) }, 'door result could not be stored');
