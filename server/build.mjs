@@ -7,8 +7,8 @@ const SHIPPED_PATH = /^(src|\.\.\/domain\/src)\/(?!.*\.test\.ts$)|(^|\/)node_mod
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 const options = {
-  entryPoints: [process.argv[2]],
-  outfile: 'dist/main.js',
+  entryPoints: { main: process.argv[2], readCellValuesWorker: 'src/ledger/readCellValuesWorker.js' },
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

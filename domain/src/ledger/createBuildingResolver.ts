@@ -10,6 +10,8 @@ import { getTextKey } from './sheet';
 
 export interface ImportContext extends OperationContext {
   createId: () => string;
+  /** Awaited for each row, so that the caller can let other work run during a long import. */
+  yieldAfterTimeSlice: () => Promise<void>;
 }
 
 export interface ResolvedBuilding {

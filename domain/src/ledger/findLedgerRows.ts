@@ -46,7 +46,10 @@ function parseHeader(cells: SheetRow, address: RowAddress): Header | null {
 }
 
 /** Returns the data rows of every visible sheet that has a header, and the names of those sheets. */
-export function findLedgerRows(sheets: Sheet[]): { rows: LedgerRow[]; sheetNames: string[] } {
+export async function findLedgerRows(
+  sheets: Sheet[],
+  yieldAfterTimeSlice: () => Promise<void>,
+): Promise<{ rows: LedgerRow[]; sheetNames: string[] }> {
   const hasRoomsSheet = sheets.some(({ name }) => Object.values(LEDGER_SHEET_NAMES.rooms).includes(name));
   const rows: LedgerRow[] = [];
   const sheetNames: string[] = [];
@@ -56,6 +59,7 @@ export function findLedgerRows(sheets: Sheet[]): { rows: LedgerRow[]; sheetNames
     let header: Header | null = null;
     for (const [rowIndex, cells] of sheet.rows.entries()) {
       if (cells.every((cell) => !cell || cell.isMerged)) continue;
+      await yieldAfterTimeSlice();
       const address = { sheetName: sheet.name, rowNumber: rowIndex + 1 };
       const nextHeader = parseHeader(cells, address);
       if (nextHeader) header = nextHeader;

@@ -35,11 +35,11 @@ function capList<Item>(items: Item[]): Item[] {
 }
 
 /** Pure, and linear in the number of rows and records. `changes` may be written only if the report has no error. */
-export function planLedgerImport(
+export async function planLedgerImport(
   sheets: Sheet[],
   records: LedgerRecords,
   context: ImportContext,
-): { report: LedgerReport; changes: RecordChanges } {
+): Promise<{ report: LedgerReport; changes: RecordChanges }> {
   const today = getCalendarDate(context.now, context.timeZone);
   const { resolveBuilding, newCommunities, newBuildings } = createBuildingResolver(records, context);
   const planEntry = createEntryPlanner(records, context);
@@ -51,13 +51,14 @@ export function planLedgerImport(
     return 'errors' in location ? location : planEntry(parsedRow.entry, location);
   }
 
-  const { rows, sheetNames } = findLedgerRows(sheets);
+  const { rows, sheetNames } = await findLedgerRows(sheets, context.yieldAfterTimeSlice);
   const headers = [...new Set(rows.map(({ header }) => header))];
   const errors =
     sheetNames.length > 0 ? headers.flatMap((header) => header.errors) : [createMissingHeaderError(sheets)];
   const skippedRows: SkippedRow[] = [];
   const plannedEntries: PlannedEntry[] = [];
   for (const row of rows) {
+    await context.yieldAfterTimeSlice();
     const outcome = planRow(row);
     if ('entry' in outcome) plannedEntries.push(outcome);
     else if ('errors' in outcome) errors.push(...outcome.errors);

@@ -11,6 +11,7 @@ import {
   type Sheet,
 } from '@lintel/domain';
 
+import { createYielder } from '../createYielder';
 import type { Database } from '../database/connectDatabase';
 import type { Dependencies } from '../dependencies';
 import { reloadActiveMember } from '../records/activeMember';
@@ -22,7 +23,12 @@ import { writeLedgerAuditEvent } from './writeLedgerAuditEvent';
 
 async function planImport(transaction: Database, sheets: Sheet[], context: Omit<OperationContext, 'editedAt'>) {
   const records = await loadLedgerRecords(createSqlRecordReader(transaction, context.member), context.member.orgId);
-  return planLedgerImport(sheets, records, { ...context, editedAt: context.now, createId: randomUUID });
+  return planLedgerImport(sheets, records, {
+    ...context,
+    editedAt: context.now,
+    createId: randomUUID,
+    yieldAfterTimeSlice: createYielder(),
+  });
 }
 
 export function previewLedger(

@@ -20,7 +20,13 @@ const [HEADERS, OCCUPIED_CELLS, VACANT_CELLS] = CLEAN_DATA;
 /** Plans an import into an empty organisation. Ids are sequential, so that two plans can be compared. */
 async function planSheets(dataBySheetName) {
   let idCount = 0;
-  const context = { member: MANAGER, timeZone: 'Asia/Shanghai', now: NOW, createId: () => `id-${++idCount}` };
+  const context = {
+    member: MANAGER,
+    timeZone: 'Asia/Shanghai',
+    now: NOW,
+    createId: () => `id-${++idCount}`,
+    yieldAfterTimeSlice: async () => {},
+  };
   const sheets = await readWorkbook(await buildWorkbookFromSheets(dataBySheetName));
   return planLedgerImport(sheets, createEmptyRecordSet(), context);
 }

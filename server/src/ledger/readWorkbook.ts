@@ -1,8 +1,9 @@
 import { DomainError, LIMITS, type Sheet, type SheetCell, type SheetRow } from '@lintel/domain';
-import { zipSync } from 'fflate';
-import readXlsxFile, { type CellValue, type SheetData } from 'read-excel-file/universal';
+import type { CellValue, SheetData } from 'read-excel-file/universal';
 
+import { createYielder } from '../createYielder';
 import { describeError } from '../http/sendError';
+import { readCellValues } from './readCellValues';
 import { countGridCells, scanSheetLayout, type SheetLayout } from './scanSheetLayout';
 import { unpackWorkbook } from './unpackWorkbook';
 import { visitXml } from './visitXml';
@@ -21,15 +22,15 @@ function getPart(parts: Map<string, Buffer>, path: string): Buffer {
 }
 
 /** The sheets in the order of their tabs, which is also the order in which read-excel-file returns them. */
-function listSheetTabs(parts: Map<string, Buffer>): { path: string; isHidden: boolean }[] {
+async function listSheetTabs(parts: Map<string, Buffer>): Promise<{ path: string; isHidden: boolean }[]> {
   const pathsById = new Map<string | undefined, string>();
-  visitXml(getPart(parts, RELATIONSHIPS_PATH), {
+  await visitXml(getPart(parts, RELATIONSHIPS_PATH), {
     onElement(_name, { Id, Target }) {
       if (Target) pathsById.set(Id, Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`);
     },
   });
   const tabs: { path: string; isHidden: boolean }[] = [];
-  visitXml(getPart(parts, WORKBOOK_PATH), {
+  await visitXml(getPart(parts, WORKBOOK_PATH), {
     onElement(name, { state = 'visible', ...attributes }) {
       if (name !== 'sheet') return;
       const [, id] = Object.entries(attributes).find(([attributeName]) => attributeName.endsWith(':id')) ?? [];
@@ -59,8 +60,16 @@ function toSheetCell(value: CellValue | null): SheetCell | null {
   return { text: String(value).slice(0, LIMITS.noteLength + 1), type: 'text', isMerged: false };
 }
 
-function buildRows(data: SheetData, { errorCells, mergedRanges }: SheetLayout): SheetRow[] {
-  const rows = data.map((values) => values.map(toSheetCell));
+async function buildRows(
+  data: SheetData,
+  { errorCells, mergedRanges }: SheetLayout,
+  yieldAfterTimeSlice: () => Promise<void>,
+): Promise<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  for (const values of data) {
+    await yieldAfterTimeSlice();
+    rows.push(values.map(toSheetCell));
+  }
   for (const { rowIndex, columnIndex, text } of errorCells) {
     const row = rows[rowIndex];
     if (row && columnIndex < row.length) row[columnIndex] = { text, type: 'error', isMerged: false };
@@ -75,9 +84,10 @@ function buildRows(data: SheetData, { errorCells, mergedRanges }: SheetLayout): 
 }
 
 async function readSheets(workbookBytes: Uint8Array): Promise<Sheet[]> {
-  const parts = unpackWorkbook(workbookBytes);
-  const tabs = listSheetTabs(parts);
-  const layoutsByPath = new Map([...parts].map(([path, xml]) => [path, scanSheetLayout(xml)]));
+  const parts = await unpackWorkbook(workbookBytes);
+  const tabs = await listSheetTabs(parts);
+  const layoutsByPath = new Map<string, SheetLayout>();
+  for (const [path, xml] of parts) layoutsByPath.set(path, await scanSheetLayout(xml));
   const gridCellCount = [...layoutsByPath.values()].reduce((sum, layout) => sum + countGridCells(layout), 0);
   if (gridCellCount > MAX_GRID_CELL_COUNT || tabs.length > MAX_SHEET_COUNT) {
     throw new DomainError(
@@ -87,15 +97,18 @@ async function readSheets(workbookBytes: Uint8Array): Promise<Sheet[]> {
   }
 
   parts.set(WORKBOOK_PATH, normalizeDateSystem(getPart(parts, WORKBOOK_PATH)));
-  // A new archive gives the library only the parts that were measured, with their true sizes.
-  const sheets = await readXlsxFile(zipSync(Object.fromEntries(parts), { level: 0 }));
-  return tabs.flatMap(({ path, isHidden }, index) => {
-    const sheet = sheets[index];
+  const parsedSheets = await readCellValues(parts);
+  const yieldAfterTimeSlice = createYielder();
+  const sheets: Sheet[] = [];
+  for (const [index, { path, isHidden }] of tabs.entries()) {
+    const parsedSheet = parsedSheets[index];
     const layout = layoutsByPath.get(path);
     // A chart sheet has a tab and no cells.
-    if (!sheet || !layout) return [];
-    return { name: sheet.sheet.slice(0, MAX_SHEET_NAME_LENGTH), isHidden, rows: buildRows(sheet.data, layout) };
-  });
+    if (!parsedSheet || !layout) continue;
+    const rows = await buildRows(parsedSheet.data, layout, yieldAfterTimeSlice);
+    sheets.push({ name: parsedSheet.sheet.slice(0, MAX_SHEET_NAME_LENGTH), isHidden, rows });
+  }
+  return sheets;
 }
 
 /** Throws `workbook_invalid` or `workbook_too_large`. */

@@ -24,7 +24,7 @@ function parseCellAddress(address = ''): CellPosition {
   return { rowIndex: Number(digits) - 1, columnIndex: columnNumber - 1 };
 }
 
-export function scanSheetLayout(xml: Buffer): SheetLayout {
+export async function scanSheetLayout(xml: Buffer): Promise<SheetLayout> {
   const layout: SheetLayout = {
     declaredRowCount: 0,
     valueRowCount: 0,
@@ -50,7 +50,7 @@ export function scanSheetLayout(xml: Buffer): SheetLayout {
     }
   }
 
-  visitXml(xml, {
+  await visitXml(xml, {
     onElement(name, { r = '', t = '', ref = '' }) {
       const isFirstInCell = elementName === 'c';
       elementName = name;

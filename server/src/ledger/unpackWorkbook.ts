@@ -1,6 +1,8 @@
 import { DomainError } from '@lintel/domain';
 import { Unzip, UnzipInflate } from 'fflate';
 
+import { createYielder } from '../createYielder';
+
 export const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 const MAX_PART_COUNT = 500;
 /** Deflate expands at most 1,032 times, so one slice overshoots the limit by about 4 MB at most. */
@@ -9,7 +11,7 @@ const SLICE_BYTES = 4096;
 const CELL_DATA_PATH = /^xl\/([^/]+\.xml|worksheets\/[^/]+\.xml|_rels\/workbook\.xml\.rels)$/;
 
 /** Returns the XML parts by path. Bytes are counted as they inflate, because a ZIP header can state any size. */
-export function unpackWorkbook(workbookBytes: Uint8Array): Map<string, Buffer> {
+export async function unpackWorkbook(workbookBytes: Uint8Array): Promise<Map<string, Buffer>> {
   const chunksByPath = new Map<string, Uint8Array[]>();
   let unpackedByteCount = 0;
 
@@ -26,7 +28,9 @@ export function unpackWorkbook(workbookBytes: Uint8Array): Map<string, Buffer> {
   });
   unzip.register(UnzipInflate);
 
+  const yieldAfterTimeSlice = createYielder();
   for (let offset = 0; offset < workbookBytes.length; offset += SLICE_BYTES) {
+    await yieldAfterTimeSlice();
     const endOffset = offset + SLICE_BYTES;
     unzip.push(workbookBytes.subarray(offset, endOffset), endOffset >= workbookBytes.length);
     if (unpackedByteCount > MAX_UNPACKED_BYTES || chunksByPath.size > MAX_PART_COUNT) {

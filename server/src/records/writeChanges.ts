@@ -1,5 +1,6 @@
 import type { Member, RecordChanges } from '@lintel/domain';
 
+import { createYielder } from '../createYielder';
 import { failDuplicatePasscodes } from '../credentials/failDuplicatePasscodes';
 import { attachPhotos } from '../photos/attachPhotos';
 import type { Secrets } from '../secrets';
@@ -13,9 +14,13 @@ export async function writeChanges(
   member: Member,
   { idNumbers = [], passcodes = [], attachedPhotos = [], ...records }: RecordChanges,
 ): Promise<void> {
-  const tenantSecrets = new Map(
-    idNumbers.map(({ tenantId, idNumber }) => [tenantId, { idNumberCiphertext: secrets.encryptText(idNumber) }]),
-  );
+  // An import has up to 10,000 ID numbers.
+  const yieldAfterTimeSlice = createYielder();
+  const tenantSecrets = new Map<string, { idNumberCiphertext: Buffer }>();
+  for (const { tenantId, idNumber } of idNumbers) {
+    await yieldAfterTimeSlice();
+    tenantSecrets.set(tenantId, { idNumberCiphertext: secrets.encryptText(idNumber) });
+  }
   const credentialSecrets = new Map(
     passcodes.map(({ credentialId, passcode }) => [
       credentialId,
