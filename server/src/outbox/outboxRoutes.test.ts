@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { getVisitorValidity } from '@lintel/domain';
 import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
 
+import { buildVisitorPayload } from '../../../test/support/credentialFactories';
 import {
   buildCheckInPayload,
   buildCommunityPayload,
@@ -34,6 +36,18 @@ it('returns the first result for a repeated item id', async () => {
   const { data } = await manager.sendEdit('createRooms', payload, id);
 
   expect(data).toEqual({ id, result: { addedCount: 1, skippedCount: 1 } });
+});
+
+it('does not apply a repeated item that the rules would allow again', async () => {
+  const id = randomUUID();
+  const payload = { roomId, isUnderMaintenance: true };
+  await manager.sendEdit('setRoomMaintenance', payload, id);
+  await manager.applyEdit('setRoomMaintenance', { roomId, isUnderMaintenance: false });
+
+  const { status } = await manager.sendEdit('setRoomMaintenance', payload, id);
+
+  expect(status).toBe(200);
+  expect(await manager.pullRecord('rooms', roomId)).toMatchObject({ status: 'vacant' });
 });
 
 it('repeats a refusal even after its cause is gone', async () => {
@@ -77,6 +91,16 @@ it('saves nothing of an edit whose last write fails', async () => {
 
   expect(data.errorCode).toBe('id_already_exists');
   expect(await manager.pullRecords()).toEqual(recordsBefore);
+});
+
+it('refuses to create a record with the id of one that the same edit updates', async () => {
+  const visitorPayload = buildVisitorPayload(roomId, getVisitorValidity(server.getNow(), 2));
+  await manager.applyEdit('issueVisitorPasscode', visitorPayload);
+  const credentials = [buildPasscodeRequest({ credentialId: visitorPayload.credentialId })];
+
+  const { data } = await manager.sendEdit('checkInTenant', buildCheckInPayload(roomId, { credentials }));
+
+  expect(data.errorCode).toBe('id_already_exists');
 });
 
 it.each([

@@ -43,6 +43,18 @@ const INSERT_STATEMENTS = mapTables((table) => {
   };
 });
 
+function createIdConflictError(table: TableName): DomainError {
+  return new DomainError('id_already_exists', `an id in the payload already exists in ${table}`);
+}
+
+/** The updated row would otherwise get the created row's secret values, and violate a check constraint. */
+function assertCreatedIdsAreNotUpdated({ created = {}, updated = {} }: RecordWrites): void {
+  for (const table of TABLE_NAMES) {
+    const updatedIds = new Set(updated[table]?.map(({ id }) => id));
+    if (created[table]?.some(({ id }) => updatedIds.has(id))) throw createIdConflictError(table);
+  }
+}
+
 interface Insertion {
   table: TableName;
   onConflict: 'ignore' | 'update';
@@ -99,9 +111,7 @@ async function insertRecords(
   );
   const text = `with ${parts.join(', ')} ${conflictChecks.join(' union all ')}`;
   const [conflict] = await executeSql<{ tableName: TableName }>(transaction, text, parameters);
-  if (conflict) {
-    throw new DomainError('id_already_exists', `an id in the payload already exists in ${conflict.tableName}`);
-  }
+  if (conflict) throw createIdConflictError(conflict.tableName);
 }
 
 async function deleteUnreferencedFacePhotos({ transaction, orgId }: OrganisationChange): Promise<void> {
@@ -118,6 +128,7 @@ export async function writeRecords(
   writes: RecordWrites,
   secretValues: SecretValues = {},
 ): Promise<void> {
+  assertCreatedIdsAreNotUpdated(writes);
   for (const insertions of planStatements(writes)) await insertRecords(change, insertions, secretValues);
   if (writes.updated?.credentials?.some(({ type }) => type === 'face')) await deleteUnreferencedFacePhotos(change);
 }
