@@ -11,6 +11,7 @@ import { buildBiometricRequest } from '../door/support/createTestCredential';
 import { createWebhookSecret } from '../door/support/startDoorBridge';
 import { startHttpServer } from '../door/support/startHttpServer';
 import { buildEnrolmentEvent } from '../doorStandIn';
+import { buildLedgerRows, buildWorkbook, postWorkbook } from '../support/buildWorkbook';
 import { buildMoveOutPayload, ID_NUMBER, PASSCODE } from '../support/payloads';
 import { createTestClient } from '../support/testClient';
 import { buildServer } from './buildServer';
@@ -75,6 +76,14 @@ describe('the built server', () => {
     await fetch(`${server.url}/door/events`, { method: 'POST', ...signWebhook(settings.DOOR_EVENT_SECRET, event) });
 
     await waitForState(manager, credentialId, 'active');
+  });
+
+  it('imports a workbook, which needs the bundled worker thread', async () => {
+    const manager = await createManager(await startServer(settings));
+
+    const { data } = await postWorkbook(manager, 'import', await buildWorkbook(buildLedgerRows(2)));
+
+    expect(data.addedCounts).toMatchObject({ rooms: 2 });
   });
 
   it('e-mails the manager about an urgent repair', async () => {

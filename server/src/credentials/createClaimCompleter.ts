@@ -19,7 +19,7 @@ async function storeCompletions(change: OrganisationChange, completions: Complet
 /**
  * Returns a function that applies a transition to a claimed credential and releases the claim.
  * Completions that wait for the same organisation's lock share one transaction, so that they occupy
- * one connection. If it fails, one of their calls rejects and all of their claims expire.
+ * one connection. If it fails under the lock, one of their calls rejects and all of their claims expire.
  */
 export function createClaimCompleter(database: Database): (completion: Completion) => Promise<void> {
   const queuesByOrgId = new Map<string, { mutex: Mutex; completions: Completion[] }>();

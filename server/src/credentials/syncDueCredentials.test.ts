@@ -5,6 +5,7 @@ import { createTestCredential, NEW_PASSCODE } from '../../../test/door/support/c
 import { setUpDoorServer, startAnotherWorker, startBlockedIssue } from '../../../test/door/support/setUpDoorServer';
 import { buildCheckInPayload, buildPasscodeRequest } from '../../../test/support/payloads';
 import { TEST_START_TIME } from '../../../test/support/setUpTestServer';
+import { createManager } from '../../../test/support/testClient';
 import { startBackgroundTasks } from '../backgroundTasks';
 import { DOOR_CALL_TIMEOUT_MS } from './waitForVerdict';
 
@@ -127,6 +128,42 @@ describe('claims', () => {
       .poll(() => manager.pullRecord('credentials', credentialId), { timeout: 10_000 })
       .toMatchObject({ state: 'active' });
     expect(unansweredCalls).toHaveLength(50);
+  });
+});
+
+describe('grants', () => {
+  function listGrants() {
+    return server.database.selectFrom('doorGrants').select(['orgId', 'credentialId']).execute();
+  }
+
+  it('are stored before the door is called', async () => {
+    await createTestCredential(server);
+    await createTestCredential(server);
+    const grantCounts = [];
+    vi.spyOn(server.door.gateway, 'issue').mockImplementation(async () => {
+      grantCounts.push((await listGrants()).length);
+      return { status: 'confirmed' };
+    });
+
+    await server.runWorker();
+
+    expect(grantCounts).toEqual([2, 2]);
+  });
+
+  it('are deleted only for the refused call when two organisations use one credential id', async () => {
+    const request = buildPasscodeRequest();
+    for (const manager of [await createManager(server.url), await createManager(server.url)]) {
+      await manager.createTenancy({ credentials: [request] });
+    }
+    const issueSpy = vi
+      .spyOn(server.door.gateway, 'issue')
+      .mockResolvedValueOnce({ status: 'refused', reason: 'refused' })
+      .mockResolvedValueOnce({ status: 'confirmed' });
+
+    await server.runWorker();
+
+    const [confirmedRequest] = issueSpy.mock.lastCall;
+    expect(await listGrants()).toEqual([{ orgId: confirmedRequest.address.orgId, credentialId: request.credentialId }]);
   });
 });
 
