@@ -7,6 +7,7 @@ import {
   type RecordReader,
   type RepairTicket,
   type RoomLocation,
+  splitIntoBatches,
   type Tenancy,
   type Tenant,
 } from '@lintel/domain';
@@ -15,7 +16,6 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connectDatabase';
 import { createSqlRecordReader } from '../records/createSqlRecordReader';
 import { RECORD_COLUMNS } from '../records/recordColumns';
-import { splitIntoBatches } from '../records/splitIntoBatches';
 import type { Secrets } from '../secrets';
 
 const ROOMS_PER_QUERY = 250;

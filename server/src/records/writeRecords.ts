@@ -1,4 +1,11 @@
-import { type AnyRecord, DomainError, type RecordChanges, TABLE_NAMES, type TableName } from '@lintel/domain';
+import {
+  type AnyRecord,
+  DomainError,
+  type RecordChanges,
+  splitIntoBatches,
+  TABLE_NAMES,
+  type TableName,
+} from '@lintel/domain';
 import { sql } from 'kysely';
 
 import { executeSql } from '../database/executeSql';
@@ -6,7 +13,6 @@ import type { Tables } from '../database/tables';
 import type { OrganisationChange } from './changeOrganisation';
 import { RECORD_COLUMNS } from './recordColumns';
 import { mapTables, toSqlIdentifier } from './recordSql';
-import { splitIntoBatches } from './splitIntoBatches';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_STATEMENT = 1000;
