@@ -24,5 +24,6 @@ export type * from './responses/errorSchemas';
 export type * from './responses/staffSchemas';
 export type * from './responses/syncSchemas';
 export type * from './responses/tenantSchemas';
+export * from './splitIntoBatches';
 export * from './staff';
 export * from './tenancies';

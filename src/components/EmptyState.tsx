@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
 import { spacing, type Tone } from '@/theme';
 
 import { EmptyArtwork } from './artwork/EmptyArtwork';
@@ -28,7 +28,7 @@ export function EmptyState({ icon, tone = 'info', title, message, children }: Em
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text variant="small" color="muted" align="center">
+        <Text variant="small" color="muted" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -38,10 +38,13 @@ export function EmptyState({ icon, tone = 'info', title, message, children }: Em
 }
 
 export function NoResults() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState icon="search" tone="neutral" title={t('common.noResults')} message={t('common.noResultsMessage')} />
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  message: { maxWidth: 280, alignSelf: 'center' },
+});

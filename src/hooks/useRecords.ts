@@ -1,12 +1,13 @@
 import type { TableName } from '@lintel/domain';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/redux/hooks';
 import { areListsEqual, selectChunks, selectCommunityFilter, selectRecord, selectTable } from '@/redux/selectors';
 import { type CachedRecord, listRoomRecords } from '@/services/sync/chunks';
 
-type CommunityTableName = Exclude<TableName, 'members' | 'communities'>;
+import { useFocusedSelector } from './useFocusedSelector';
+
+export type CommunityTableName = Exclude<TableName, 'members' | 'communities'>;
 
 /**
  * The record with `id`, even if it is soft-deleted. Finding a record that belongs to a room scans
@@ -23,24 +24,21 @@ export function useRoomRecords<Table extends TableName>(
   return useAppSelector((state) => (roomId ? listRoomRecords(selectChunks(state), table, roomId) : []), areListsEqual);
 }
 
-function ignoreChanges(): boolean {
-  return true;
-}
-
-/** A screen that is not focused keeps its last records, so that an edit does not recompute every open list. */
 export function useTable<Table extends TableName>(table: Table): CachedRecord<Table>[] {
-  const isFocused = useIsFocused();
-  return useAppSelector((state) => selectTable(state, table), isFocused ? areListsEqual : ignoreChanges);
+  return useFocusedSelector((state) => selectTable(state, table), areListsEqual);
 }
 
-/** The records of `table` in the community that the selector shows. */
-export function useFilteredTable<Table extends CommunityTableName>(table: Table): CachedRecord<Table>[] {
-  const records = useTable(table);
+/** Those of `records` that are in the community that the selector shows. */
+export function useCommunityRecords<Item extends { communityId: string }>(records: Item[]): Item[] {
   const communityId = useAppSelector(selectCommunityFilter);
   return useMemo(
     () => (communityId ? records.filter((record) => record.communityId === communityId) : records),
     [records, communityId],
   );
+}
+
+export function useFilteredTable<Table extends CommunityTableName>(table: Table): CachedRecord<Table>[] {
+  return useCommunityRecords(useTable(table));
 }
 
 /**

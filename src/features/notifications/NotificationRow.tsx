@@ -1,5 +1,4 @@
 import { type InboxNotification, summarizeTicket } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
@@ -8,9 +7,10 @@ import { RowContainer } from '@/components/ListRow';
 import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Tone } from '@/theme';
 
 const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone: Tone }> = {
@@ -20,8 +20,8 @@ const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone
 };
 
 export function NotificationRow({ notification, onPress }: { notification: InboxNotification; onPress: () => void }) {
-  const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const t = useTranslate();
+  const formatAge = useAgeFormatter();
   const { kind, roomId, ticketId, memberId, createdAt, readAt } = notification;
   const location = useRoomLocation(roomId);
   const ticket = useRoomRecords('repairTickets', roomId).find(({ id }) => id === ticketId);

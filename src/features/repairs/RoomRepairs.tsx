@@ -1,7 +1,6 @@
 import { formatMoney, type Room, summarizeTicket } from '@lintel/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -9,8 +8,9 @@ import { IconTile } from '@/components/IconTile';
 import { InfoRow } from '@/components/InfoRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { useRoomRecords } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 
 import { compareTickets } from './compareTickets';
@@ -22,7 +22,7 @@ import { useMemberName } from './useMemberName';
 const COLLAPSED_ROW_COUNT = 4;
 
 function HistoryRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const assigneeName = useMemberName(ticket.assigneeId);
   const costOrAssignee = ticket.cost === null ? assigneeName : formatMoney(ticket.cost);
   return (
@@ -38,7 +38,7 @@ function HistoryRow({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
 
 /** The room's repair history with its total cost, and the way to the tenant's repair link. */
 export function RoomRepairs({ room: { id: roomId, currentTenancyId: tenancyId } }: { room: Room }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tickets = useRoomRecords('repairTickets', roomId);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownTickets = [...tickets].sort(compareTickets).slice(0, isExpanded ? tickets.length : COLLAPSED_ROW_COUNT);

@@ -1,5 +1,4 @@
 import { organisationUpdateSchema } from '@lintel/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -7,6 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { useChangedFields } from '@/components/form/useChangedFields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useUpdateOrganisation } from '@/hooks/queries/useUpdateOrganisation';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectProfile } from '@/redux/selectors';
 
@@ -16,7 +16,7 @@ import { useSaveAndClose } from '../staff/useSaveAndClose';
 import { TimeZoneField } from './TimeZoneField';
 
 function OrganisationForm() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { organisation } = useAppSelector(selectProfile);
   const pickChangedFields = useChangedFields(organisation);
   const saveAndClose = useSaveAndClose(useUpdateOrganisation().mutateAsync);
@@ -44,7 +44,7 @@ function OrganisationForm() {
 }
 
 export function EditOrganisationScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ManagersOnly title={t('settings.organisation')}>
       <OrganisationForm />

@@ -1,6 +1,5 @@
 import { memberFieldsSchema } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -10,6 +9,7 @@ import { useChangedFields } from '@/components/form/useChangedFields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { useUpdateMember } from '@/hooks/queries/useMembers';
+import { useTranslate } from '@/hooks/useTranslate';
 import { areListsEqual } from '@/redux/selectors';
 
 import { AccessFields } from './AccessFields';
@@ -18,7 +18,7 @@ import { type RouteMember, useRouteMember } from './useRouteMember';
 import { useSaveAndClose } from './useSaveAndClose';
 
 function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const saveAndClose = useSaveAndClose(useUpdateMember(member.id).mutateAsync);
   const pickChangedFields = useChangedFields(member);
   const [originalScope] = useState(member.communityIds);
@@ -60,7 +60,7 @@ function MemberForm({ member, isViewer, canManage, isLastManager }: RouteMember)
 }
 
 export function EditMemberScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const routeMember = useRouteMember();
   return routeMember ? <MemberForm {...routeMember} /> : <MissingRecordScreen title={t('staff.editMember')} />;
 }

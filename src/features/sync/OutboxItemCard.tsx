@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,9 +8,10 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useSubmitEdit } from '@/hooks/useSubmitEdit';
+import { useTranslate } from '@/hooks/useTranslate';
 import { translateRejection } from '@/i18n/translateError';
 import { hasPasscode, isRevocation, type OutboxItem } from '@/services/sync/outboxItem';
 
@@ -23,7 +23,7 @@ interface OutboxItemCardProps {
 }
 
 function ResolutionButtons({ item, onDiscard }: OutboxItemCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const submitEdit = useSubmitEdit();
   const showError = useErrorToast();
   const resending = useAction(() => submitEdit(item, item.id).catch(showError));
@@ -42,8 +42,8 @@ function ResolutionButtons({ item, onDiscard }: OutboxItemCardProps) {
 }
 
 export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps) {
-  const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const t = useTranslate();
+  const formatAge = useAgeFormatter();
   const location = useRoomLocation(item.subject.roomId);
   const { rejection } = item;
   const explanations = rejection

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/Banner';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncStatusCard() {
-  const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const t = useTranslate();
+  const formatAge = useAgeFormatter();
   const { label, icon, tone } = useSyncSummary();
   const { lastSyncedAt, hasCacheWriteFailed } = useAppSelector((state) => state.syncStatus);
   const unreadableCount = useAppSelector((state) => state.replica.unreadableItemCount);

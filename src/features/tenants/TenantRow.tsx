@@ -1,6 +1,5 @@
 import { formatPhone, isTenantIncomplete } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,8 +8,9 @@ import { QueuedBadge } from '@/components/QueuedBadge';
 import { Column, Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
-import { formatRoomLabel, useRoomLocation } from '@/hooks/useRoomLocation';
+import { formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectToday } from '@/redux/selectors';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -27,7 +27,7 @@ interface TenantRowProps {
 
 /** Unlike in a `ListRow`, the badge shares the name's line, which leaves the address the full width. */
 export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tenant = useTenant(tenancy);
   const location = useRoomLocation(tenancy.roomId);
   const leaseEndText = useLeaseEndText(tenancy);
@@ -42,16 +42,15 @@ export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
   return (
     <RowContainer onPress={() => router.push(`/tenant/${tenancy.id}`)}>
       <Avatar name={tenant.name} tone={TENANCY_TONES[group]} />
-      <Column isFlexible>
+      <Column isFlexible style={styles.text}>
         <Row gap="sm" style={styles.nameLine}>
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
             {tenant.name}
           </Text>
           {renderBadge()}
         </Row>
-        <Text variant="small" numberOfLines={1}>
-          {formatRoomLabel(location)}
-          <Text variant="small" color="muted">{` · ${location.community.name}`}</Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {formatRoomLine(location)}
         </Text>
         <Text variant="caption" color="muted">
           {isPhoneShown && tenant.phone ? formatPhone(tenant.phone) : leaseEndText}
@@ -61,4 +60,4 @@ export function TenantRow({ tenancy, isPhoneShown }: TenantRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ nameLine: { minHeight: 26 }, name: { flex: 1 } });
+const styles = StyleSheet.create({ text: { gap: 2 }, nameLine: { minHeight: 25 }, name: { flex: 1 } });

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '@/components/Chip';
 import { CommunitySelector } from '@/components/CommunitySelector';
@@ -11,8 +10,11 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useSearchedTable } from '@/hooks/useSearch';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
+import { type Chunk, findChunkRecord } from '@/services/sync/chunks';
 
 import { NoCommunities } from '../communities/NoCommunities';
 import { compareEndDates, compareRecency, ENDING_SOON_DAYS, TENANCY_GROUPS, type TenancyGroup } from './tenancyGroups';
@@ -26,8 +28,16 @@ const EMPTY_APPEARANCES = {
   former: { icon: 'archive', tone: 'neutral' },
 } as const;
 
+function listTenancyEntries(chunk: Chunk) {
+  return chunk.tenancies.map((tenancy) => {
+    const tenant = findChunkRecord(chunk, 'tenants', tenancy.tenantId);
+    const room = findChunkRecord(chunk, 'rooms', tenancy.roomId);
+    return { item: tenancy, texts: [tenant?.name], phone: tenant?.phone, room };
+  });
+}
+
 function NoTenants({ group, hasQuery }: { group: TenancyGroup; hasQuery: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (hasQuery) return <NoResults />;
   return (
     <EmptyState
@@ -39,12 +49,12 @@ function NoTenants({ group, hasQuery }: { group: TenancyGroup; hasQuery: boolean
 }
 
 export function TenantsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasCommunities = useAppSelector((state) => selectCommunities(state).length > 0);
   const [group, setGroup] = useState<TenancyGroup>('current');
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
-  const groups = useTenancyGroups(query.trim());
+  const groups = useTenancyGroups(useSearchedTable('tenancies', listTenancyEntries, query));
 
   return (
     <Screen>
@@ -54,6 +64,7 @@ export function TenantsScreen() {
       <RecordList
         items={groups[group]}
         compareItems={group === 'ending' || group === 'overdue' ? compareEndDates : compareRecency}
+        query={query}
         renderItem={(tenancy) => <TenantRow tenancy={tenancy} isPhoneShown={hasQuery} />}
         header={
           <>

@@ -22,7 +22,7 @@ function getChunkIndex(partitionId: string): number {
   return Number.parseInt(partitionId.slice(-CHUNK_INDEX_HEX_DIGITS), 16);
 }
 
-function getChunk(chunks: Chunks, partitionId: string): Chunk {
+export function getChunk(chunks: Chunks, partitionId: string): Chunk {
   return chunks[getChunkIndex(partitionId)] ?? EMPTY_CHUNK;
 }
 
@@ -58,6 +58,11 @@ export function findRecord<Table extends TableName>(
     }
   }
   return undefined;
+}
+
+/** Finds a record in a chunk that is known to hold it, such as the room of a credential in that chunk. */
+export function findChunkRecord<Table extends TableName>(chunk: Chunk, table: Table, id: string | null | undefined) {
+  return chunk[table].find((record) => record.id === id);
 }
 
 export function listRoomRecords<Table extends TableName>(

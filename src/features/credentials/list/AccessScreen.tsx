@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { NoResults } from '@/components/EmptyState';
@@ -9,7 +8,9 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities, selectCommunityFilter, selectNow } from '@/redux/selectors';
 
@@ -23,12 +24,12 @@ import { useAccessCriteria } from './useAccessCriteria';
 import { useMatchingCredentials } from './useMatchingCredentials';
 
 export function AccessScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { criteria, changeCriteria } = useAccessCriteria();
   const { credentials, problemCount } = useMatchingCredentials(criteria);
   const communityCount = useAppSelector((state) => selectCommunities(state).length);
   const isOneCommunity = useAppSelector(selectCommunityFilter) !== null || communityCount === 1;
-  const now = useAppSelector(selectNow);
+  const now = useFocusedSelector(selectNow);
   const compareCredentials = useMemo(() => createCredentialComparator(now), [now]);
   const title = useIsNarrow() ? t('common.tabs.access') : t('credentials.title');
   const issueMenu = useIssueMenu();
@@ -48,6 +49,7 @@ export function AccessScreen() {
       <RecordList
         items={credentials}
         compareItems={compareCredentials}
+        query={query}
         renderItem={(credential) => (
           <AccessRow credential={credential} scope={isOneCommunity ? 'community' : 'organisation'} />
         )}

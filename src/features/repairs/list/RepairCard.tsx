@@ -1,26 +1,25 @@
 import { summarizeTicket } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useRoomLocation } from '@/hooks/useRoomLocation';
+import { useAgeFormatter } from '@/hooks/useAgeFormatter';
+import { formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
-import { formatTicketLocation } from '../formatTicketLocation';
 import { CATEGORY_APPEARANCES, needsUrgentWork } from '../repairAppearance';
 import { RepairStatusBadge } from '../RepairStatusBadge';
 import { useMemberName } from '../useMemberName';
 
 export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
-  const { formatAge } = useFormatters();
+  const formatAge = useAgeFormatter();
   const location = useRoomLocation(ticket.roomId);
   const assigneeName = useMemberName(ticket.assigneeId);
 
@@ -39,7 +38,7 @@ export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }
             <RepairStatusBadge ticket={ticket} />
           </Row>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {location && formatTicketLocation(location)}
+            {location && formatRoomLine(location)}
           </Text>
         </Column>
       </Row>

@@ -1,7 +1,4 @@
-import { isTicketOpen } from '@lintel/domain';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySelector } from '@/components/CommunitySelector';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,6 +9,7 @@ import { RecordList } from '@/components/RecordList';
 import { SearchBar } from '@/components/SearchBar';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useFilteredTable } from '@/hooks/useRecords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCommunities } from '@/redux/selectors';
 
@@ -24,13 +22,11 @@ import { useMatchingTickets } from './useMatchingTickets';
 import { useRepairFilters } from './useRepairFilters';
 
 export function RepairsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { filters, updateFilters } = useRepairFilters();
   const hasCommunities = useAppSelector(selectCommunities).length > 0;
   const allTickets = useFilteredTable('repairTickets');
-  const openTickets = useMemo(() => allTickets.filter(isTicketOpen), [allTickets]);
-  const tickets = useMatchingTickets(filters.status === 'unfinished' ? openTickets : allTickets, filters);
-  const unfinishedCount = useMatchingTickets(openTickets, { ...filters, status: 'unfinished' }).length;
+  const { tickets, unfinishedCount } = useMatchingTickets(filters);
 
   function renderEmptyState() {
     if (!hasCommunities) return <NoCommunities />;
@@ -53,6 +49,7 @@ export function RepairsScreen() {
         variant="cards"
         items={tickets}
         compareItems={compareTickets}
+        query={filters.query}
         renderItem={(ticket) => <RepairCard ticket={ticket} />}
         header={
           <>

@@ -1,6 +1,5 @@
 import { isNotDeleted, type Room } from '@lintel/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { FormLayout } from '@/components/form/FormLayout';
 import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { useAction } from '@/hooks/useAction';
 import { formatRoomAddress, useRoomLocation } from '@/hooks/useRoomLocation';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { SaveDraftContext } from '../../credentials/biometrics/SaveDraftContext';
 import { RevocationWarning } from '../../credentials/RevocationWarning';
@@ -49,7 +49,7 @@ interface CheckInFormProps {
 }
 
 export function CheckInForm({ room, rejectedPayload, draftValues, onRoomChange, onSubmit }: CheckInFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const location = useRoomLocation(room.id);
   const { tenantForm, leaseForm, access, isDirty, getValues, buildPayload } = useCheckInForms(
     room,
