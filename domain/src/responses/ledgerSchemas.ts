@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { VALIDATION_DESCRIPTIONS, type ValidationCode } from '../input/validation';
 import { LEDGER_HEADERS, type LedgerColumn } from '../ledger/columns';
-import type { LedgerReport } from '../ledger/contract';
 
+/** The causes that an import adds to those of the domain's schemas. */
 const ledgerErrorCauseSchema = z.enum([
   'missing_header',
   'missing_column',
@@ -26,10 +26,12 @@ const ledgerErrorCauseSchema = z.enum([
   'room_has_other_tenant',
   'room_under_maintenance',
 ]);
+export type LedgerErrorCause = z.output<typeof ledgerErrorCauseSchema>;
 
 const rowAddressSchema = z
   .object({ sheetName: z.string(), rowNumber: z.int().describe('Counted from 1, as a spreadsheet shows it.') })
   .meta({ id: 'RowAddress' });
+export type RowAddress = z.output<typeof rowAddressSchema>;
 
 const ledgerErrorSchema = rowAddressSchema.extend({
   column: z.enum(Object.keys(LEDGER_HEADERS) as LedgerColumn[]),
@@ -38,11 +40,14 @@ const ledgerErrorSchema = rowAddressSchema.extend({
   cause: z.enum([...ledgerErrorCauseSchema.options, ...(Object.keys(VALIDATION_DESCRIPTIONS) as ValidationCode[])]),
   firstRow: rowAddressSchema.optional().describe('For `duplicate_room`, the first row with that room.'),
 });
+export type LedgerError = z.output<typeof ledgerErrorSchema>;
 
 const skippedRowSchema = rowAddressSchema.extend({
   label: z.string().describe("The row's room and tenant, or its first text."),
   reason: z.enum(['room_exists', 'tenancy_exists', 'tenancy_ended', 'totals_row', 'no_room']),
 });
+export type SkippedRow = z.output<typeof skippedRowSchema>;
+export type SkipReason = SkippedRow['reason'];
 
 const ledgerWarningSchema = z
   .object({
@@ -51,6 +56,7 @@ const ledgerWarningSchema = z
     firstRows: z.array(rowAddressSchema),
   })
   .describe('What the manager should know about rows that are imported nevertheless.');
+export type LedgerWarning = z.output<typeof ledgerWarningSchema>;
 
 const buildingAdditionSchema = z.object({
   communityName: z.string(),
@@ -59,6 +65,7 @@ const buildingAdditionSchema = z.object({
   roomCount: z.int(),
   tenancyCount: z.int(),
 });
+export type BuildingAddition = z.output<typeof buildingAdditionSchema>;
 
 export const ledgerReportSchema = z
   .object({
@@ -74,4 +81,5 @@ export const ledgerReportSchema = z
     ignoredHeaders: z.array(z.string()),
   })
   .describe('What an import would do, or has done. With errors, the other fields describe the remaining rows.')
-  .meta({ id: 'LedgerReport' }) satisfies z.ZodType<LedgerReport, LedgerReport>;
+  .meta({ id: 'LedgerReport' });
+export type LedgerReport = z.output<typeof ledgerReportSchema>;
