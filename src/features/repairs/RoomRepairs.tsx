@@ -9,6 +9,7 @@ import { InfoRow } from '@/components/InfoRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useAgeFormatter } from '@/hooks/useAgeFormatter';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -17,7 +18,6 @@ import { compareTickets } from './compareTickets';
 import { EmptySectionCard } from './EmptySectionCard';
 import { CATEGORY_APPEARANCES } from './repairAppearance';
 import { RepairStatusBadge } from './RepairStatusBadge';
-import { useMemberName } from './useMemberName';
 
 const COLLAPSED_ROW_COUNT = 4;
 

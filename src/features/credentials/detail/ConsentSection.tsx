@@ -6,9 +6,9 @@ import { InfoRow } from '@/components/InfoRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { useMemberName } from '../../repairs/useMemberName';
 import { type BiometricType, ConsentNotice } from '../biometrics/ConsentNotice';
 
 export function ConsentSection({

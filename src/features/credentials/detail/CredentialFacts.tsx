@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { formatRoomLabel } from '@/hooks/useRoomLocation';
 import { useTenant } from '@/hooks/useTenancy';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { useMemberName } from '../../repairs/useMemberName';
 import { useCredentialDescription } from '../useCredentialDescription';
 
 export function CredentialFacts({ credential, location }: { credential: Credential; location: RoomLocation }) {

@@ -2,9 +2,8 @@ import type { Timestamp } from '@lintel/domain';
 
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useTranslate } from '@/hooks/useTranslate';
-
-import { useMemberName } from '../useMemberName';
 
 /** Who made an event or a note, and when. */
 export function Byline({ memberId, at, isQueued }: { memberId: string; at: Timestamp; isQueued?: boolean }) {

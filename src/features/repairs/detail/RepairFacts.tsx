@@ -4,9 +4,9 @@ import { useState } from 'react';
 
 import { RowCard } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { useMemberName } from '../useMemberName';
 import { AssigneeSheet } from './AssigneeSheet';
 
 export function RepairFacts({ ticket }: { ticket: RepairTicket }) {

@@ -6,13 +6,13 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useRoomRecords } from '@/hooks/useRecords';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
 import { createStylesHook, spacing } from '@/theme';
 
 import { EmptySectionCard } from '../EmptySectionCard';
-import { useMemberName } from '../useMemberName';
 import { Byline } from './Byline';
 
 function getEventIcon(status: RepairStatus, isLast: boolean): IconName {

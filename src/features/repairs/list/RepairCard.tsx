@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAgeFormatter } from '@/hooks/useAgeFormatter';
+import { useMemberName } from '@/hooks/useMemberName';
 import { formatRoomLine, useRoomLocation } from '@/hooks/useRoomLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CachedRecord } from '@/services/sync/chunks';
@@ -14,7 +15,6 @@ import { createStylesHook, spacing } from '@/theme';
 
 import { CATEGORY_APPEARANCES, needsUrgentWork } from '../repairAppearance';
 import { RepairStatusBadge } from '../RepairStatusBadge';
-import { useMemberName } from '../useMemberName';
 
 export function RepairCard({ ticket }: { ticket: CachedRecord<'repairTickets'> }) {
   const t = useTranslate();

@@ -1,4 +1,4 @@
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from './useRecords';
 
 export function useMemberName(memberId: string | null): string | undefined {
   return useRecord('members', memberId)?.displayName;
