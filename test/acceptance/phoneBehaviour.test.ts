@@ -266,3 +266,13 @@ it('deletes a leftover check-in draft on sign-out', async () => {
 
   expect(readStoredDraft()).toBeUndefined();
 });
+
+it('signs out with a warning when the cache cannot be deleted', async () => {
+  await phone.startApp(manager, '/settings');
+  await screen.findByText('Up to date');
+  jest.spyOn(phone.device.keyValueStorage, 'multiRemove').mockRejectedValue(new Error('disk I/O error'));
+
+  await signOut();
+
+  expect(screen.getByText(/^Some data is still on this phone/)).toBeOnTheScreen();
+});

@@ -6,11 +6,13 @@ import { type ApiClient, createApiClient } from '@/api/client';
 import { deleteSession } from '@/api/services/auth';
 import { useDevice } from '@/hooks/useDevice';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useTranslate } from '@/hooks/useTranslate';
 import { clearPhotoCache } from '@/services/photos/clearPhotoCache';
 import { deleteStoredSession, loadStoredSession, type StoredSession, storeSession } from '@/services/sessionStorage';
 import { deleteCaches } from '@/services/sync/cacheStorage';
 
 import { StorageErrorScreen } from '../layout/StorageErrorScreen';
+import { useToast } from './ToastProvider';
 
 interface AuthContextValue {
   session: StoredSession | null;
@@ -28,6 +30,8 @@ const AuthContext = createContext<AuthContextValue | null>(null);
 
 export function AuthProvider({ children }: { children: ReactNode }) {
   const { apiBaseUrl, secureStorage, keyValueStorage, clearTemporaryFiles } = useDevice();
+  const t = useTranslate();
+  const showToast = useToast();
   const queryClient = useQueryClient();
   const [session, setSession] = useState<StoredSession | null | 'loading' | 'unreadable'>('loading');
   const isLoading = session === 'loading';
@@ -51,19 +55,30 @@ export function AuthProvider({ children }: { children: ReactNode }) {
     if (session) void Promise.allSettled([deleteSession(apiClient)]);
   };
 
-  const discardToken = async () => {
-    await deleteStoredSession(secureStorage);
+  const clearSession = () => {
     queryClient.removeQueries();
     setSession(null);
+  };
+
+  const discardToken = async () => {
+    await deleteStoredSession(secureStorage);
+    clearSession();
+  };
+
+  const deleteLocalRecords = async () => {
+    await deleteCaches(keyValueStorage);
+    await clearPhotoCache();
+    clearTemporaryFiles();
   };
 
   const signOut = async () => {
     // Signing out must work offline. The server's session then ends when it has been idle long enough.
     void Promise.allSettled([deleteSession(apiClient)]);
-    await deleteCaches(keyValueStorage);
-    await clearPhotoCache();
-    clearTemporaryFiles();
-    await discardToken();
+    // A failure only shows a message: the member session is closed, so staying signed in would send no edit.
+    const showFailure = () => showToast(t('auth.signOutIncomplete'));
+    await deleteLocalRecords().catch(showFailure);
+    await deleteStoredSession(secureStorage).catch(showFailure);
+    clearSession();
   };
 
   return <AuthContext value={{ session, apiClient, startSession, discardToken, signOut }}>{children}</AuthContext>;

@@ -2,7 +2,6 @@ import { formatAddress } from '@lintel/domain';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { useAuth } from '@/components/providers/AuthProvider';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -51,7 +50,6 @@ export function WelcomeScreen() {
           {t('auth.awaitingInvitation', { address })}
         </Text>
       )}
-      <ErrorBanner error={signingOut.error} />
       <Button label={t('auth.signOut')} variant="dangerText" icon="log-out-outline" onPress={signingOut.run} />
     </AuthScreen>
   );

@@ -52,6 +52,7 @@ export const auth = defineStrings({
     signOutTitle: 'Sign out?',
     signOutConfirm: 'Sign out now',
     signOutMessage: 'Your records are removed from this phone. They stay safe on the server.',
+    signOutIncomplete: 'Some data is still on this phone. Sign in and out again to remove it.',
     signOutUnsent_one: '1 change has not been sent. It stays on this phone and is sent when you sign in again.',
     signOutUnsent_other:
       '{{count}} changes have not been sent. They stay on this phone and are sent when you sign in again.',
@@ -104,6 +105,7 @@ export const auth = defineStrings({
     signOutTitle: '退出登录？',
     signOutConfirm: '确认退出',
     signOutMessage: '数据将从本机清除，服务器上的数据不受影响。',
+    signOutIncomplete: '部分数据仍留在本机。请重新登录后再退出一次。',
     signOutUnsent_one: '还有 1 项修改未发送。它会留在本机，您再次登录后继续发送。',
     signOutUnsent_other: '还有 {{count}} 项修改未发送。它们会留在本机，您再次登录后继续发送。',
   },
