@@ -8,6 +8,7 @@ import { version } from '../../package.json';
 import { createServer } from '../../server/src/createServer';
 import type { Dependencies } from '../../server/src/dependencies';
 import { getRouteResponses } from './routeResponses';
+import { UPLOAD_BODIES } from './uploadBodies';
 
 const PATHS_WITHOUT_TOKEN = ['/health', '/auth/code', '/auth/verify', '/r/:token', '/door/events'];
 
@@ -52,8 +53,9 @@ export async function buildOpenApiDocument(): Promise<string> {
     transform: jsonSchemaTransform,
   });
   for (const { method, url, schema, handler } of await listRoutes()) {
-    const requestSchema = url === '/outbox' ? { body: outboxBodySchema } : schema;
-    const response = getRouteResponses(`${String(method)} ${url}`);
+    const routeName = `${String(method)} ${url}`;
+    const requestSchema = url === '/outbox' ? { body: outboxBodySchema } : { ...schema, ...UPLOAD_BODIES[routeName] };
+    const response = getRouteResponses(routeName);
     const security = PATHS_WITHOUT_TOKEN.includes(url) ? [] : [{ token: [] }];
     app.route({ method, url, handler, schema: { ...requestSchema, response, security } });
   }
