@@ -43,6 +43,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/components/providers/PreferencesProvider.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-i18next', importNames: ['useTranslation'], message: 'useTranslate is faster to mount.' },
+      ],
+    },
+  },
+  {
     files: ['domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
