@@ -2,6 +2,11 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useIsListExpanded } from './useIsListExpanded';
 
+// The screen is focused from the start.
+jest.mock('expo-router', () => ({
+  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
+}));
+
 beforeEach(() => jest.useFakeTimers({ doNotFake: [] }));
 afterEach(() => jest.useRealTimers());
 
