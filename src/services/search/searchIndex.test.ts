@@ -1,7 +1,7 @@
 import { EMPTY_CHUNKS, mergeRecords } from '../sync/chunks';
 import { createSearchIndex } from './searchIndex';
 
-/** Indexes `entries`, each with its position as its item, and returns the items that `query` finds. */
+/** Indexes `entries`, each with its array index as its item, and returns the items that `query` finds. */
 function findItems(query, entries, buildingName = 'Building A') {
   const chunks = mergeRecords(EMPTY_CHUNKS, { buildings: [{ id: 'building-001', name: buildingName }] });
   const listEntries = (chunk) => chunk.buildings.flatMap(() => entries.map((entry, item) => ({ ...entry, item })));
